@@ -1,0 +1,98 @@
+import { rankAmong, rankContenders } from '../ranks'
+import type { GroupRow, Place, Scorecard } from '../schemas/groups'
+
+/** Scored rounds by their index in a scorecard: `from` is counted and `to` is not. */
+export interface RoundRange {
+  from: number
+  to: number
+}
+
+function total(
+  values: readonly (number | null)[],
+  { from, to }: RoundRange,
+): number {
+  let sum = 0
+  for (let round = from; round < to; round++) sum += values[round] ?? 0
+  return sum
+}
+
+/** Those with the highest score above 0. */
+export function winnersBy<T>(
+  entries: readonly T[],
+  scoreOf: (entry: T) => number | null | undefined,
+): T[] {
+  const best = Math.max(1, ...entries.map((entry) => scoreOf(entry) ?? 0))
+  return entries.filter((entry) => scoreOf(entry) === best)
+}
+
+export function buildTable(
+  cards: readonly Scorecard[],
+  range: RoundRange,
+): GroupRow[] {
+  const wins = new Map<string, number>()
+  for (let round = range.from; round < range.to; round++)
+    for (const { userId } of winnersBy(cards, (card) => card.scores[round]))
+      wins.set(userId, (wins.get(userId) ?? 0) + 1)
+
+  const earlier = { from: range.from, to: range.to - 1 }
+  const earlierTotals = cards.map((card) => total(card.scores, earlier))
+  // Before the first round everyone is level, so nobody has a place to move from.
+  const canMove = earlier.to > earlier.from
+
+  const rows = rankContenders(
+    cards.map((card) => ({
+      ...card,
+      points: total(card.scores, range),
+      exactPicks: total(card.exacts, range),
+      roundWins: wins.get(card.userId) ?? 0,
+      movement: 0,
+    })),
+  )
+  if (canMove)
+    for (const row of rows)
+      row.movement =
+        rankAmong(earlierTotals, total(row.scores, earlier)) - row.rank
+  return rows
+}
+
+export function placeOf(
+  table: readonly GroupRow[],
+  member: GroupRow,
+  { from, to }: RoundRange,
+): Place {
+  const { rank, points, movement } = member
+  const ahead = table[rank - 2]
+  const runnerUp = table.find((row) => row.userId !== member.userId)
+  return {
+    rank,
+    points,
+    movement,
+    scoredRounds: to - from,
+    ahead: ahead
+      ? { displayName: ahead.displayName, gap: ahead.points - points }
+      : null,
+    lead: !ahead && runnerUp ? points - runnerUp.points : null,
+  }
+}
+
+export interface SeasonLine {
+  userId: string
+  ranks: number[]
+  /** Points behind whoever led at the time. */
+  gaps: number[]
+}
+
+/** Where each member stood after each round of the range. */
+export function seasonLines(
+  cards: readonly Scorecard[],
+  { from, to }: RoundRange,
+): SeasonLine[] {
+  const totalsByRound = Array.from({ length: to - from }, (_, step) =>
+    cards.map((card) => total(card.scores, { from, to: from + step + 1 })),
+  )
+  return cards.map(({ userId }, member) => ({
+    userId,
+    ranks: totalsByRound.map((totals) => rankAmong(totals, totals[member]!)),
+    gaps: totalsByRound.map((totals) => Math.max(...totals) - totals[member]!),
+  }))
+}

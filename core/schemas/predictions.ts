@@ -1,0 +1,50 @@
+import { z } from 'zod'
+
+import { idSchema, instantSchema } from './common'
+
+export const podiumSlots = ['p1', 'p2', 'p3'] as const
+export const slots = [...podiumSlots, 'pole'] as const
+export type PodiumSlot = (typeof podiumSlots)[number]
+export type Slot = (typeof slots)[number]
+
+export const picksSchema = z.object({
+  p1: z.string(),
+  p2: z.string(),
+  p3: z.string(),
+  pole: z.string(),
+})
+export type Picks = z.infer<typeof picksSchema>
+
+/** The podium slots that hold the same driver as another one. */
+export function duplicateSlots(picks: Partial<Picks>): PodiumSlot[] {
+  return podiumSlots.filter((slot) =>
+    podiumSlots.some(
+      (other) => other !== slot && picks[slot] && picks[slot] === picks[other],
+    ),
+  )
+}
+
+const driverIdSchema = idSchema.trim().toLowerCase()
+
+export const picksBodySchema = z
+  .object({
+    p1: driverIdSchema,
+    p2: driverIdSchema,
+    p3: driverIdSchema,
+    pole: driverIdSchema,
+  })
+  .refine(
+    (picks) => duplicateSlots(picks).length === 0,
+    'P1, P2 and P3 must be three different drivers',
+  )
+
+export const predictionSchema = picksSchema.extend({
+  userId: z.string(),
+  roundId: z.string(),
+  submittedAt: instantSchema,
+  lockedAt: instantSchema.describe("The round's lock, passed or not"),
+  points: z.int().nullable(),
+  state: z.enum(['open', 'submitted', 'locked', 'scored', 'void']),
+})
+export type Prediction = z.infer<typeof predictionSchema>
+export type PredictionState = Prediction['state']

@@ -1,0 +1,22 @@
+import { z } from 'zod'
+
+/** Every reply carries the game's clock in this header, in ISO 8601. */
+export const SERVER_TIME_HEADER = 'x-server-time'
+
+export const demoSchema = z.object({
+  groupCode: z.string().describe('The group of simulated friends'),
+  next: z
+    .object({ step: z.enum(['lock', 'result']), roundName: z.string() })
+    .nullable()
+    .describe('What playing forward does now; null when nothing is left'),
+})
+export type Demo = z.infer<typeof demoSchema>
+
+export const statusSchema = z.object({
+  season: z.int().nullable().describe('Null until a release has loaded'),
+  seasons: z.array(z.int()).describe('Every playable season, newest first'),
+  feedHealthy: z.boolean().describe('False while the last poll has failed'),
+  signIn: z.object({ issuer: z.string(), clientId: z.string() }),
+  demo: demoSchema.nullable(),
+})
+export type Status = z.infer<typeof statusSchema>
