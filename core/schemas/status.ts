@@ -13,6 +13,7 @@ export const demoSchema = z.object({
 export type Demo = z.infer<typeof demoSchema>
 
 export const statusSchema = z.object({
+  version: z.int().describe('Changes with any round, driver or result'),
   season: z.int().nullable().describe('Null until a release has loaded'),
   seasons: z.array(z.int()).describe('Every playable season, newest first'),
   feedHealthy: z.boolean().describe('False while the last poll has failed'),
