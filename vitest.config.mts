@@ -6,10 +6,18 @@ export default defineConfig({
     alias: { '@core': fileURLToPath(new URL('core', import.meta.url)) },
   },
   test: {
+    // Generous, since a database's cold start is slow on a busy machine.
+    testTimeout: 90_000,
+    hookTimeout: 90_000,
+    expect: { poll: { timeout: 30_000 } },
     projects: [
       {
         extends: true,
         test: { name: 'core', include: ['core/**/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: { name: 'server', include: ['server/**/*.test.ts'] },
       },
     ],
   },
