@@ -1,0 +1,199 @@
+import { podiumSlots } from '@core/schemas/predictions'
+
+import { circuitReader } from './circuits'
+import { groupBy, only } from './collections'
+import {
+  FeedError,
+  type FeedRound,
+  type FeedSeason,
+  type FeedSeat,
+  FIRST_SEASON,
+  type Release,
+} from './model'
+import { tableOf } from './standings'
+import {
+  fileName,
+  isPlayable,
+  raceKey,
+  readTables,
+  refuseRepeats,
+  type Row,
+  type Tables,
+} from './tables'
+import { weekendOf } from './weekend'
+
+type Race = Row<'races'>
+type Finisher = Row<'races-race-results'>
+
+const roundId = (race: Race) => `${race.year}-${race.grandPrixId}`
+
+/** An F1DB release zip in, our season model out. It takes seconds: the server calls it in a worker. */
+export function readRelease(zip: Uint8Array): Release {
+  const tables = readTables(zip)
+  const races = tables.races.filter(isPlayable)
+  checkRows(tables, races)
+
+  const finishers = groupBy(
+    tables.results.toSorted(
+      (a, b) => a.positionDisplayOrder - b.positionDisplayOrder,
+    ),
+    raceKey,
+  )
+  const finishersOf = (race: Race) => finishers.get(raceKey(race)) ?? []
+  const circuitOf = circuitReader(tables)
+
+  const seasons: FeedSeason[] = []
+  const rounds: FeedRound[] = []
+  let grid: string[] = []
+  for (const [year, calendar] of groupBy(races, (race) => race.year)) {
+    const run = calendar.map(finishersOf).filter((rows) => rows.length > 0)
+    const season = seasonOf(tables, year, calendar, run.flat())
+    seasons.push(season)
+
+    const latest = run.at(-1) ?? season.seats
+    // Too few for a podium means that the line-up is yet to be entered.
+    if (latest.length >= podiumSlots.length) grid = driverIds(latest)
+
+    for (const race of calendar) {
+      const rows = finishersOf(race)
+      const grandPrix = tables.grandPrix(race.grandPrixId)
+      const country = tables.country(tables.circuit(race.circuitId).countryId)
+      rounds.push({
+        id: roundId(race),
+        season: year,
+        facts: {
+          number: race.round,
+          name: grandPrix.fullName,
+          shortName: grandPrix.name,
+          country: country.name,
+          countryCode: country.alpha2Code,
+          raceDate: race.date,
+          ...weekendOf(race),
+          circuit: circuitOf(race),
+        },
+        entryIds: rows.length > 0 ? driverIds(rows) : grid,
+        result: finalResult(rows),
+      })
+    }
+  }
+
+  const drivers = tables.drivers.map((driver) => {
+    const { demonym, name } = tables.country(driver.nationalityCountryId)
+    return {
+      id: driver.id,
+      code: driver.abbreviation.toUpperCase(),
+      firstName: driver.firstName,
+      lastName: driver.lastName,
+      birthDate: driver.dateOfBirth,
+      nationality: demonym ?? name,
+    }
+  })
+  return { drivers, seasons, rounds }
+}
+
+const driverIds = (rows: { driverId: string }[]) =>
+  rows.map((row) => row.driverId).sort()
+
+function checkRows(tables: Tables, races: Race[]): void {
+  if (races.length === 0)
+    throw new FeedError(
+      `${fileName('races')} has no race from ${FIRST_SEASON} on`,
+    )
+  refuseRepeats('races', races.map(raceKey))
+  refuseRepeats('races', races.map(roundId))
+  const misdated = races.find(({ date, year }) => !date.startsWith(`${year}`))
+  if (misdated)
+    throw new FeedError(
+      `${fileName('races')} dates ${roundId(misdated)} ${misdated.date}`,
+    )
+
+  const calendar = new Set(races.map(raceKey))
+  for (const [table, rows] of [
+    ['races-race-results', tables.results.filter(isPlayable)],
+    ['races-driver-standings', tables.driverStandings],
+    ['races-constructor-standings', tables.teamStandings],
+  ] as const) {
+    const stray = rows.find((row) => !calendar.has(raceKey(row)))
+    if (stray)
+      throw new FeedError(
+        `${fileName(table)} has ${raceKey(stray)}, which is not in the calendar`,
+      )
+    refuseRepeats(
+      table,
+      rows.map(
+        (row) =>
+          `${'driverId' in row ? tables.driver(row.driverId).id : row.constructorId} in ${raceKey(row)}`,
+      ),
+    )
+  }
+}
+
+/** Final with three podium places and one pole. */
+function finalResult(rows: Finisher[]): FeedRound['result'] {
+  const [p1, p2, p3] = [1, 2, 3].map(
+    (place) => only(rows.filter((row) => row.positionNumber === place))?.driverId,
+  )
+  const pole = only(rows.filter((row) => row.polePosition))?.driverId
+  return p1 && p2 && p3 && pole ? { p1, p2, p3, pole } : null
+}
+
+function seasonOf(
+  tables: Tables,
+  year: number,
+  calendar: Race[],
+  finishers: Finisher[],
+): FeedSeason {
+  const inSeason = (row: { year: number }) => row.year === year
+  const entrants = tables.entrants.filter(inSeason)
+  const teamStandings = tables.teamStandings.filter(inSeason)
+  const winners = finishers.filter((row) => row.positionNumber === 1)
+  const rounds = calendar.map((race) => ({
+    number: race.round,
+    shortName: tables.grandPrix(race.grandPrixId).name,
+  }))
+  const byDriver = <T extends { driverId: string }>(rows: T[]) =>
+    rows.map((row) => ({ ...row, id: row.driverId }))
+  const byTeam = <T extends { constructorId: string }>(rows: T[]) =>
+    rows.map((row) => ({ ...row, id: row.constructorId }))
+
+  return {
+    year,
+    seats: latestSeats(tables, [
+      ...entrants.filter((row) => !row.testDriver),
+      ...finishers,
+    ]),
+    reserves: latestSeats(
+      tables,
+      entrants.filter((row) => row.testDriver),
+    ),
+    teamNames: Object.fromEntries(
+      byTeam(teamStandings).map(({ id }) => [id, tables.team(id).name]),
+    ),
+    tables: {
+      driver: tableOf(
+        rounds,
+        byDriver(tables.driverStandings.filter(inSeason)),
+        byDriver(winners),
+      ),
+      team: tableOf(rounds, byTeam(teamStandings), byTeam(winners)),
+    },
+  }
+}
+
+function latestSeats(
+  tables: Tables,
+  rows: (Row<'seasons-entrants-drivers'> | Finisher)[],
+): FeedSeat[] {
+  const latest = new Map(rows.map((row) => [row.driverId, row]))
+  return [...latest.values()]
+    .map((row) => ({
+      driverId: row.driverId,
+      teamId: row.constructorId,
+      teamName: tables.team(row.constructorId).name,
+      // A champion may race as 1, so the car's number comes before the permanent one.
+      number:
+        ('driverNumber' in row ? row.driverNumber : null) ??
+        tables.driver(row.driverId).permanentNumber,
+    }))
+    .sort((a, b) => a.driverId.localeCompare(b.driverId))
+}

@@ -1,0 +1,5 @@
+import { parentPort, workerData } from 'node:worker_threads'
+
+import { readRelease } from './release'
+
+parentPort?.postMessage(readRelease(workerData))
