@@ -55,3 +55,8 @@ export function upcomingSessions(
         : Date.parse(session.date ?? round.raceDate) + DAY > now,
     )
 }
+
+/** A round's id starts with its season. */
+export function seasonOf(roundId: string): number {
+  return Number.parseInt(roundId, 10)
+}

@@ -1,0 +1,41 @@
+import type { ExpoConfig } from 'expo/config'
+
+const APP_ID = 'app.formulaonewidget'
+
+// Phones open a link in the app only for an https host that vouches for it.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL
+const inviteHosts = serverUrl?.startsWith('https://')
+  ? [new URL(serverUrl).hostname]
+  : []
+
+const config: ExpoConfig = {
+  name: 'Formula One Widget',
+  slug: 'formula-one-widget',
+  version: '0.1.0',
+  scheme: 'formulaonewidget',
+  icon: './src/assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: inviteHosts.map((host) => `applinks:${host}`),
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './src/assets/adaptive-icon.png',
+      backgroundColor: '#0B1120',
+    },
+    intentFilters: inviteHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/app/join/' },
+    })),
+  },
+  web: { output: 'single', favicon: './src/assets/icon.png' },
+  experiments: { baseUrl: '/app' },
+  plugins: ['expo-font', 'expo-secure-store', 'expo-web-browser'],
+}
+
+export default config

@@ -1,0 +1,7 @@
+import { jest } from '@jest/globals'
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
+)

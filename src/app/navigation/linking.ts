@@ -1,0 +1,51 @@
+import type { LinkingOptions } from '@react-navigation/native'
+import { createURL } from 'expo-linking'
+import { Platform } from 'react-native'
+
+import { serverUrl } from '@/lib/api/serverUrl'
+import { RETURN_PATH } from '@/lib/auth/codeFlow'
+import type { StackParams } from '@/lib/routes'
+
+/** `formulaonewidget://groups/7` on a phone is `<server>/app/groups/7` on the web. */
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [createURL('/'), `${serverUrl}/app`],
+  filter: (url) => !url.includes(RETURN_PATH),
+  config: {
+    path: Platform.OS === 'web' ? 'app' : undefined,
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Standings: 'standings',
+          Calendar: 'calendar',
+          Predict: 'predict',
+          Widgets: 'widgets',
+          Settings: 'settings',
+        },
+      },
+      SignIn: 'sign-in',
+      Rename: 'account/name',
+      DeleteAccount: 'account/delete',
+
+      PredictEntry: 'predict/:roundId',
+      Leaderboard: 'leaderboard',
+
+      Challenges: 'groups',
+      NewGroup: 'groups/new',
+      EnterCode: 'join',
+      Join: 'join/:code',
+      Group: 'groups/:groupId',
+      GroupRound: 'groups/:groupId/rounds/:roundId',
+      HeadToHead: {
+        path: 'groups/:groupId/versus/:userId',
+        parse: { season: Number },
+      },
+      WhatIf: 'groups/:groupId/rounds/:roundId/what-if',
+      Invite: 'groups/:groupId/invite',
+      ManageGroup: 'groups/:groupId/manage',
+      RenameGroup: 'groups/:groupId/name',
+
+      Premium: 'premium',
+    },
+  },
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react'
+
+import { AccountGate, DisplayNameForm } from '@/components/account/AccountGate'
+import { Screen } from '@/components/ui/Screen'
+import { useMe } from '@/hooks/useAccount'
+
+import type { ScreenProps } from '../navigation/types'
+
+export function RenameScreen({ navigation }: ScreenProps<'Rename'>): ReactNode {
+  const name = useMe().data?.displayName ?? ''
+  return (
+    <Screen>
+      <AccountGate>
+        <DisplayNameForm
+          action="Save"
+          initial={name}
+          onSaved={() => navigation.goBack()}
+        />
+      </AccountGate>
+    </Screen>
+  )
+}

@@ -1,0 +1,127 @@
+import { type Picks, type Slot, slots } from '@core/schemas/predictions'
+import type { Driver } from '@core/schemas/season'
+import { type Mark, type Score, scorePicks } from '@core/scoring'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { washes, type WashTone } from '@/components/ui/Chip'
+import { Icon, type IconName } from '@/components/ui/Icon'
+import { Row } from '@/components/ui/Layout'
+import { Text } from '@/components/ui/Text'
+import { radius, space } from '@/constants/scales'
+import { useTheme } from '@/hooks/useTheme'
+import { findDriver, slotNames } from '@/lib/drivers'
+
+export const marks: Record<
+  Mark,
+  { icon: IconName; tone: WashTone; words: string }
+> = {
+  exact: { icon: 'checkmark', tone: 'good', words: 'Exact' },
+  podium: { icon: 'swap-horizontal', tone: 'near', words: 'On the podium' },
+  miss: { icon: 'close', tone: 'muted', words: 'Missed' },
+}
+
+interface Props {
+  picks: Picks
+  drivers: readonly Driver[]
+  /** The result, from `perfectPicks`. With it each pick shows its mark and points. */
+  actual?: Picks
+}
+
+/** Four picks side by side, in team colours. */
+export function PickTiles({ picks, drivers, actual }: Props): ReactNode {
+  const score = actual && scorePicks(picks, actual)
+  return (
+    <Row gap="xs">
+      {slots.map((slot) => (
+        <Tile
+          key={slot}
+          slot={slot}
+          driver={findDriver(drivers, picks[slot])}
+          score={score?.slots[slot]}
+        />
+      ))}
+    </Row>
+  )
+}
+
+function Tile({
+  slot,
+  driver,
+  score,
+}: {
+  slot: Slot
+  driver: Driver
+  score?: Score['slots'][Slot]
+}): ReactNode {
+  const mark = score && marks[score.mark]
+  const backgroundColor = useTheme()[washes[mark?.tone ?? 'muted']]
+  const outcome = mark ? `, ${mark.words}, ${score.points} points` : ''
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${slotNames[slot]} ${driver.lastName}${outcome}`}
+      style={[styles.tile, { backgroundColor }]}
+    >
+      <View style={[styles.stripe, { backgroundColor: driver.colorHex }]} />
+      <Text variant="number">{driver.code}</Text>
+      {mark && (
+        <Row gap="hair">
+          <Icon name={mark.icon} size={13} tone={mark.tone} />
+          <Text variant="label" tone={mark.tone}>
+            {score.points}
+          </Text>
+        </Row>
+      )}
+    </View>
+  )
+}
+
+/** Names the columns of the `PickTiles` under it. */
+export function SlotHeads(): ReactNode {
+  return (
+    <Row gap="xs" aria-hidden>
+      {slots.map((slot) => (
+        <Text
+          key={slot}
+          variant="overline"
+          tone="muted"
+          align="center"
+          style={styles.head}
+        >
+          {slotNames[slot]}
+        </Text>
+      ))}
+    </Row>
+  )
+}
+
+/** Spells out the marks. */
+export function MarkLegend(): ReactNode {
+  return (
+    <Row wrap gap="md" style={styles.legend}>
+      {Object.values(marks).map(({ icon, tone, words }) => (
+        <Row key={words} gap="xs">
+          <Icon name={icon} size={14} tone={tone} />
+          <Text variant="caption" tone="muted">
+            {words}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingBottom: space.xs,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
+  stripe: { alignSelf: 'stretch', height: space.xs, marginBottom: space.xs },
+  head: { flex: 1 },
+  legend: { justifyContent: 'center' },
+})

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { radius, space } from '@/constants/scales'
+import { useTheme } from '@/hooks/useTheme'
+
+import { Icon, type IconName } from './Icon'
+import { Row } from './Layout'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+/** The fill that each tone of text sits on. */
+export const washes = {
+  muted: 'inset',
+  accentInk: 'accentWash',
+  good: 'goodWash',
+  near: 'nearWash',
+  bad: 'badWash',
+} as const
+export type WashTone = keyof typeof washes
+
+interface BadgeProps {
+  label: string
+  tone?: WashTone
+  icon?: IconName
+}
+
+export function Badge({ label, tone = 'muted', icon }: BadgeProps): ReactNode {
+  const backgroundColor = useTheme()[washes[tone]]
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+      {icon && <Icon name={icon} size={13} tone={tone} />}
+      <Text variant="label" tone={tone}>
+        {label}
+      </Text>
+    </Row>
+  )
+}
+
+interface ChipProps {
+  label: string
+  onPress: () => void
+  /** Makes it one of a set of choices. */
+  selected?: boolean
+  icon?: IconName
+  spoken?: string
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  spoken,
+}: ChipProps): ReactNode {
+  const theme = useTheme()
+  const tone = selected ? 'onAccent' : 'ink'
+  const colors = selected
+    ? { backgroundColor: theme.accent, borderColor: theme.accent }
+    : { backgroundColor: theme.card, borderColor: theme.line }
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      aria-label={spoken ?? label}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <Row gap="xs" style={[styles.chip, colors]}>
+        <Text variant="label" tone={tone} numberOfLines={1}>
+          {label}
+        </Text>
+        {icon && <Icon name={icon} size={14} tone={tone} />}
+      </Row>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    paddingHorizontal: space.sm + space.hair,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  chip: {
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+})

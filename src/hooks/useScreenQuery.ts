@@ -1,0 +1,69 @@
+import { SECOND } from '@core/time'
+import { NavigationContext } from '@react-navigation/native'
+import {
+  type QueryKey,
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+import { use, useCallback, useSyncExternalStore } from 'react'
+import { useStore } from 'zustand'
+
+import { sessionState } from '@/lib/auth/session'
+import { playerKey, queryClient } from '@/lib/cache/queryClient'
+
+/** Like `useIsFocused`, but also true outside any screen. */
+function useIsOnShow(): boolean {
+  const screen = use(NavigationContext)
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [
+        screen?.addListener('focus', onChange),
+        screen?.addListener('blur', onChange),
+      ]
+      return () => stops.forEach((stop) => stop?.())
+    },
+    [screen],
+  )
+  return useSyncExternalStore(subscribe, () => screen?.isFocused() ?? true)
+}
+
+/** A query that rests while its screen is covered, and refreshes on the way back. */
+export function useScreenQuery<T, Key extends QueryKey>(
+  options: UseQueryOptions<T, Error, T, Key>,
+): UseQueryResult<T> {
+  return useQuery({ ...options, subscribed: useIsOnShow() })
+}
+
+export function useUserId(): string | undefined {
+  return useStore(sessionState, ({ session }) => session?.userId)
+}
+
+/** The signed-in player's data: cached for that account alone, and idle for a guest. */
+export function usePlayerQuery<T>(
+  key: QueryKey,
+  load: () => Promise<T>,
+): UseQueryResult<T> {
+  const userId = useUserId()
+  return useScreenQuery({
+    queryKey: [...playerKey(userId), ...key],
+    queryFn: userId ? load : skipToken,
+    staleTime: SECOND,
+  })
+}
+
+/** A change by the player. Whatever its outcome, their cached data is refreshed. */
+export function usePlayerMutation<T, Input = void>(
+  change: (input: Input) => Promise<T>,
+): UseMutationResult<T, Error, Input> {
+  const userId = useUserId()
+  return useMutation({
+    mutationFn: change,
+    onSettled: () => {
+      void queryClient.invalidateQueries({ queryKey: playerKey(userId) })
+    },
+  })
+}

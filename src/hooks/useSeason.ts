@@ -1,0 +1,66 @@
+import { api } from '@core/api'
+import type { Driver, Round } from '@core/schemas/season'
+import type { Status } from '@core/schemas/status'
+import { MINUTE } from '@core/time'
+import {
+  queryOptions,
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+
+import { request } from '@/lib/api/request'
+import { queryClient } from '@/lib/cache/queryClient'
+
+import { useScreenQuery } from './useScreenQuery'
+
+/** How long the championship's data is fresh, unless the server's version moves. */
+export const SEASON_STALE_TIME = 15 * MINUTE
+
+export const statusQuery = queryOptions({
+  queryKey: ['status'],
+  queryFn: async (): Promise<Status> => {
+    const status = await request(api.status)
+    const known = queryClient.getQueryData<Status>(['status'])
+    const moved =
+      known?.version !== status.version || known.season !== status.season
+    if (known && moved)
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => queryKey[0] !== 'status',
+      })
+    return status
+  },
+})
+
+/** Mounted once: notices results and calendar changes, and keeps the clock right. */
+export function useStatusPolling(): void {
+  useQuery({ ...statusQuery, refetchInterval: MINUTE })
+}
+
+export function useStatus(): UseQueryResult<Status> {
+  return useScreenQuery({ ...statusQuery, staleTime: MINUTE })
+}
+
+/** The current season's rounds or, given a year, that season's. */
+export function useRounds(year?: number): UseQueryResult<Round[]> {
+  const current = useStatus().data?.season
+  const season = year === current ? undefined : year
+  return useScreenQuery({
+    queryKey: ['rounds', season],
+    queryFn: () => request(api.rounds, { query: { season } }),
+    staleTime: SEASON_STALE_TIME,
+  })
+}
+
+/** Everyone entered or picked in a season, in championship order. */
+export function useDrivers(
+  season: number | undefined,
+): UseQueryResult<Driver[]> {
+  return useScreenQuery({
+    queryKey: ['drivers', season],
+    queryFn: season
+      ? () => request(api.drivers, { query: { season } })
+      : skipToken,
+    staleTime: SEASON_STALE_TIME,
+  })
+}

@@ -1,0 +1,29 @@
+import type { ErrorCode } from '@core/schemas/common'
+
+/** A call that failed. Its message is fit to show. */
+export class RequestError extends Error {
+  constructor(
+    /** `unavailable` also covers no reply, and one that makes no sense. */
+    readonly code: string,
+    message: string,
+  ) {
+    super(message)
+  }
+}
+
+export function hasCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return (
+    error instanceof RequestError && codes.includes(error.code as ErrorCode)
+  )
+}
+
+/** The server says that the thing does not exist, so a cached copy is wrong. */
+export function isGone(error: unknown): boolean {
+  return hasCode(error, 'not_found', 'unknown_code')
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof RequestError
+    ? error.message
+    : 'Something went wrong. Try again.'
+}

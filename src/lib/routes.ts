@@ -1,0 +1,41 @@
+import type { StandingKind } from '@core/schemas/season'
+import type { NavigatorScreenParams } from '@react-navigation/native'
+
+export type TabParams = {
+  Standings: { kind?: StandingKind } | undefined
+  Calendar: undefined
+  Predict: undefined
+  Widgets: undefined
+  Settings: undefined
+}
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined
+  SignIn: undefined
+  Rename: undefined
+  DeleteAccount: undefined
+
+  PredictEntry: { roundId: string }
+  Leaderboard: undefined
+
+  Challenges: undefined
+  NewGroup: undefined
+  EnterCode: undefined
+  Join: { code: string }
+  Group: { groupId: string }
+  GroupRound: { groupId: string; roundId: string }
+  HeadToHead: { groupId: string; userId: string; season?: number }
+  WhatIf: { groupId: string; roundId: string }
+  Invite: { groupId: string }
+  ManageGroup: { groupId: string }
+  RenameGroup: { groupId: string }
+
+  Premium: undefined
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}
