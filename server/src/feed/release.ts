@@ -131,7 +131,8 @@ function checkRows(tables: Tables, races: Race[]): void {
 /** Final with three podium places and one pole. */
 function finalResult(rows: Finisher[]): FeedRound['result'] {
   const [p1, p2, p3] = [1, 2, 3].map(
-    (place) => only(rows.filter((row) => row.positionNumber === place))?.driverId,
+    (place) =>
+      only(rows.filter((row) => row.positionNumber === place))?.driverId,
   )
   const pole = only(rows.filter((row) => row.polePosition))?.driverId
   return p1 && p2 && p3 && pole ? { p1, p2, p3, pole } : null

@@ -1,0 +1,22 @@
+import { displayNameSchema, nameKey } from '@core/schemas/names'
+import { eq } from 'drizzle-orm'
+
+import type { Db } from '../db/database'
+import { players } from '../db/schema/accounts'
+import { randomCode } from '../groups/codes'
+import { ApiError } from '../http/errors'
+import { setDisplayName } from './players'
+
+/** Replaces an offensive name, given in any letter case, with a neutral one. The player stays ranked. Gives the new name. */
+export async function resetDisplayName(db: Db, name: string): Promise<string> {
+  const key = nameKey(displayNameSchema.safeParse(name).data ?? '')
+  const [player] = await db
+    .select()
+    .from(players)
+    .where(eq(players.nameKey, key))
+  if (!player) throw new ApiError('not_found', 'No player with that name')
+
+  const neutral = `Player ${randomCode()}${randomCode()}`
+  await setDisplayName(db, player.key, neutral)
+  return neutral
+}

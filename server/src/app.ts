@@ -1,0 +1,34 @@
+import { createFindCaller } from './accounts/sessions'
+import type { Context } from './http/context'
+import { createFastify, type LogStream } from './http/fastify'
+import { createLimits } from './http/limits'
+import { createRoute } from './http/route'
+import { systemRoutes } from './http/systemRoutes'
+
+export interface ServerParts extends Pick<
+  Context,
+  'db' | 'clock' | 'settings' | 'demo'
+> {
+  /** Standard output by default. */
+  logStream?: LogStream
+}
+
+export type Server = Context
+
+/** The server, not yet listening, so that more routes can be added. */
+export async function buildServer({
+  logStream,
+  ...parts
+}: ServerParts): Promise<Server> {
+  const { db, clock, settings } = parts
+  const app = await createFastify(settings, clock, logStream)
+  const spend = await createLimits(app, settings.rateLimits)
+  const findCaller = createFindCaller(db)
+  const { adminToken } = settings
+  const route = createRoute(app, { findCaller, adminToken, spend })
+  const context = { ...parts, app, route, spend, findCaller }
+
+  systemRoutes(context)
+
+  return context
+}

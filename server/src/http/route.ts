@@ -1,0 +1,136 @@
+import { createHash, timingSafeEqual } from 'node:crypto'
+
+import { api, type Endpoint } from '@core/api'
+import { errorSchema } from '@core/schemas/common'
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+import { z } from 'zod'
+
+import { ApiError } from './errors'
+import type { Spend } from './limits'
+
+/** A signed-in player, as of this request. */
+export interface Caller {
+  key: number
+  id: string
+  displayName: string | null
+  tokenHash: string
+  /** The game's version, read with the session: `catalogs.at` takes it. */
+  gameVersion: number
+}
+
+/** A reply that is JSON already, and so is sent unchecked. */
+export class Serialized<Reply> {
+  readonly bytes: Buffer
+
+  constructor(reply: Reply) {
+    this.bytes = Buffer.from(JSON.stringify(reply))
+  }
+}
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined
+
+export interface Call<E extends Endpoint> {
+  params: Parsed<E['params']>
+  query: Parsed<E['query']>
+  body: Parsed<E['body']>
+  caller: E['access'] extends 'player' ? Caller : undefined
+  request: FastifyRequest
+  reply: FastifyReply
+}
+
+type Reply<E extends Endpoint> = E['reply'] extends z.ZodType
+  ? Parsed<E['reply']> | Serialized<Parsed<E['reply']>>
+  : void
+
+/** Registers an endpoint. Without ADMIN_TOKEN, an operator's endpoint is left out. */
+export type Route = <const E extends Endpoint>(
+  endpoint: E,
+  handler: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
+) => void
+
+export type FindCaller = (token: string) => Promise<Caller | undefined>
+
+interface Guards {
+  findCaller: FindCaller
+  adminToken: string | undefined
+  spend: Spend
+}
+
+export function bearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
+}
+
+export function signedOut(): ApiError {
+  return new ApiError('unauthorized', 'Sign in to continue')
+}
+
+export function createRoute(app: FastifyInstance, guards: Guards): Route {
+  app.decorateRequest('caller', undefined)
+
+  return (endpoint, handler) => {
+    const { method, url, summary, access, params, query, body } = endpoint
+    if (access === 'operator' && !guards.adminToken) return
+
+    app.route({
+      method,
+      url,
+      schema: {
+        summary,
+        security: access === 'guest' ? [] : [{ [access]: [] }],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: {
+          ...(endpoint.reply ? { 200: endpoint.reply } : { 204: z.void() }),
+          default: errorSchema,
+        },
+      },
+      onRequest: async (request, reply) => {
+        const caller = await admit(access, request, guards)
+        request.setDecorator('caller', caller)
+        if (method !== 'GET' && isLimitedWrite(endpoint))
+          await guards.spend('write', reply, caller?.id)
+      },
+      handler: async (request, reply) => {
+        const result = await handler({
+          params: request.params,
+          query: request.query,
+          body: request.body,
+          caller: request.getDecorator('caller'),
+          request,
+          reply,
+        } as Call<typeof endpoint>)
+        if (!endpoint.reply) return reply.status(204).send()
+        return result instanceof Serialized
+          ? reply.type('application/json; charset=utf-8').send(result.bytes)
+          : result
+      },
+    })
+  }
+}
+
+/** Sign-in has limits of its own, which let a crowd on one address in. */
+function isLimitedWrite({ access, url }: Endpoint): boolean {
+  return access !== 'operator' && url !== api.signIn.url
+}
+
+async function admit(
+  access: Endpoint['access'],
+  request: FastifyRequest,
+  { findCaller, adminToken }: Guards,
+): Promise<Caller | undefined> {
+  if (access === 'guest') return undefined
+  const token = bearerToken(request)
+  if (access === 'operator') {
+    if (token && timingSafeEqual(digest(token), digest(adminToken!)))
+      return undefined
+    throw new ApiError('unauthorized', "Send the server's ADMIN_TOKEN")
+  }
+  const caller = token && (await findCaller(token))
+  if (!caller) throw signedOut()
+  return caller
+}
+
+function digest(text: string): Buffer {
+  return createHash('sha256').update(text).digest()
+}

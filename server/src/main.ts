@@ -1,0 +1,28 @@
+import { buildServer } from './app'
+import { createClock } from './clock'
+import { openDatabase } from './db/open'
+import { readSettings } from './settings'
+
+async function serve(): Promise<void> {
+  const settings = readSettings(process.env)
+  const { db, close } = await openDatabase(settings)
+  const clock = createClock(settings.clockStart)
+  const { app } = await buildServer({ db, clock, settings })
+
+  const { host, port } = settings
+  await app.listen({ host, port }).catch(async (cause: unknown) => {
+    await close()
+    throw new Error(`HOST, PORT: cannot listen on ${host}:${port}`, { cause })
+  })
+
+  let stopping: Promise<void> | undefined
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => {
+      stopping ??= app.close().then(close)
+    })
+}
+
+serve().catch(({ message, cause }: Error) => {
+  console.error(cause ? `${message} (${String(cause)})` : message)
+  process.exit(1)
+})

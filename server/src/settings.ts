@@ -1,0 +1,111 @@
+import { z } from 'zod'
+
+const LATEST_RELEASE =
+  'https://github.com/f1db/f1db/releases/latest/download/f1db-csv.zip'
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/
+
+/** Keys fetched over plain http could be anyone's. */
+export function isTrustedUrl(address: string): boolean {
+  if (!URL.canParse(address)) return false
+  const { protocol, hostname } = new URL(address)
+  return (
+    protocol === 'https:' || (protocol === 'http:' && LOOPBACK.test(hostname))
+  )
+}
+
+/** A time with its zone, as milliseconds. */
+export const clockTimeSchema = z.iso
+  .datetime({ offset: true, error: 'Use a time such as 2026-03-07T05:00:00Z' })
+  .transform((time) => Date.parse(time))
+  .refine(
+    (time) => time >= Date.UTC(1950, 0) && time < Date.UTC(3000, 0),
+    'Use a year from 1950 to 2999',
+  )
+
+const required = z.string('Must be set')
+const portError = 'Must be a port number, 0 to 65535'
+const proxySchema = z.union(
+  [
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ],
+  "Must list the proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+)
+
+const settingsSchema = z
+  .object({
+    PORT: z.coerce
+      .number(portError)
+      .int(portError)
+      .min(0, portError)
+      .max(65535, portError)
+      .default(8080),
+    HOST: z.string().default('127.0.0.1'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://')
+      .optional(),
+    DATA_DIR: z.string().default('./data'),
+    FEED_URL: z.string().default(LATEST_RELEASE),
+    OIDC_ISSUER: required.refine(
+      isTrustedUrl,
+      'Must be an https address, or http on loopback',
+    ),
+    OIDC_CLIENT_ID: required,
+    ADMIN_TOKEN: z
+      .string()
+      .regex(/^[!-~]{32,}$/, 'Must be 32 characters or more, without spaces')
+      .optional(),
+    CLOCK_START: clockTimeSchema.optional(),
+    RATE_LIMITS: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['on', 'off'], 'Must be on or off'))
+      .default('on'),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+      .pipe(z.array(proxySchema))
+      .default([]),
+    LOG_LEVEL: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
+      .default('info'),
+  })
+  .transform((env) => ({
+    port: env.PORT,
+    host: env.HOST,
+    databaseUrl: env.DATABASE_URL,
+    dataDir: env.DATA_DIR,
+    feedUrl: env.FEED_URL,
+    oidc: { issuer: env.OIDC_ISSUER, clientId: env.OIDC_CLIENT_ID },
+    adminToken: env.ADMIN_TOKEN,
+    clockStart: env.CLOCK_START,
+    rateLimits: env.RATE_LIMITS === 'on',
+    trustProxy: env.TRUST_PROXY,
+    logLevel: env.LOG_LEVEL,
+  }))
+
+export type Settings = z.infer<typeof settingsSchema>
+
+/** Throws with a line for each setting that is missing or wrong. An empty one counts as unset. */
+export function readSettings(
+  env: Record<string, string | undefined>,
+): Settings {
+  const given = Object.entries(env).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ])
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given))
+  if (data) return data
+  throw new Error(
+    error.issues
+      .map(({ path, message }) => `${String(path[0])}: ${message}`)
+      .join('\n'),
+  )
+}
