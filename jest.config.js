@@ -2,7 +2,7 @@ const preset = require('jest-expo/jest-preset')
 
 // These ship as ES modules or untranspiled source.
 const alsoTransformed =
-  'reanimated-color-picker|@gorhom|@shopify|fast-check|pure-rand|'
+  'reanimated-color-picker|@gorhom|@shopify|'
 
 module.exports = {
   preset: 'jest-expo',
