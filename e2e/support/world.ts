@@ -1,0 +1,81 @@
+import { existsSync } from 'node:fs'
+
+import type { Picks } from '@core/schemas/predictions'
+import { HOUR, SECOND } from '@core/time'
+
+import { createClient, signUp } from '../../server/src/demo/client'
+import {
+  findRound,
+  type Release,
+  season,
+  withResult,
+  zipRelease,
+} from '../../server/src/demo/release'
+import { startStage } from '../../server/src/demo/stage'
+import { openPage, type PageOptions } from './browser'
+import { defer } from './cleanup'
+
+interface WorldOptions {
+  /** A description or a zip. By default six rounds of 2026, with Australia and China run. */
+  release?: Release | Uint8Array
+  /** By default two days before Japan locks. */
+  now?: string
+  /** More settings of `server`. */
+  env?: Record<string, string>
+}
+
+/** The real server and web app, with a clock and a feed that the test moves. */
+export async function startWorld({
+  release = season(2026, { rounds: 6, after: 2 }),
+  now = '2026-03-26T06:00:00Z',
+  env,
+}: WorldOptions = {}) {
+  if (!existsSync('dist/web/index.html'))
+    throw new Error('Build the web app first: bun run build:web')
+  const stage = await startStage({
+    env: {
+      PORT: '0',
+      CLOCK_START: now,
+      RATE_LIMITS: 'off',
+      LOG_LEVEL: 'error',
+      ...env,
+    },
+  })
+  defer(stage.close)
+  const guest = createClient(stage.url)
+  let described: Release = []
+
+  async function publish(next: Release | Uint8Array) {
+    await stage.publish(Array.isArray(next) ? zipRelease(next) : next)
+    described = Array.isArray(next) ? next : []
+  }
+
+  function advanceTo(time: number) {
+    stage.setClock(Math.max(time, stage.server.clock.now()))
+  }
+
+  await publish(release)
+  return {
+    ...stage,
+    guest,
+    publish,
+    /** The description last published, to make the next one from. */
+    release: () => described,
+    player: (name: string) => signUp(stage.url, stage.provider, name),
+    /** `path` is below /app, such as `/join/ABC234`. */
+    open: (path = '/', options?: PageOptions) =>
+      openPage(`${stage.url}/app${path}`, options),
+    /** Moves the clock just past the round's lock. */
+    async lock(id: string) {
+      const { locksAt } = await guest.round({ params: { id } })
+      advanceTo(Date.parse(locksAt) + SECOND)
+    },
+    /** Moves the clock past the race and publishes its result, or corrects it. */
+    async finish(id: string, result?: Picks) {
+      advanceTo(Date.parse(findRound(described, id).sessions.race) + 4 * HOUR)
+      await publish(withResult(described, id, result))
+    },
+  }
+}
+
+export type World = Awaited<ReturnType<typeof startWorld>>
