@@ -22,7 +22,10 @@ async function buildWeb(): Promise<void> {
     'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm',
     'public/canvaskit.wasm',
   )
-  await run('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT])
+  // The address is for phones: the web app calls the server that serves it.
+  await run('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT], {
+    EXPO_PUBLIC_SERVER_URL: '',
+  })
 
   const files = await readdir(OUTPUT, { recursive: true })
   await Promise.all(

@@ -4,6 +4,8 @@ import { createFastify, type LogStream } from './http/fastify'
 import { createLimits } from './http/limits'
 import { createRoute } from './http/route'
 import { systemRoutes } from './http/systemRoutes'
+import { appLinkRoutes } from './web/appLinks'
+import { WEB_ROOT, webRoutes } from './web/routes'
 
 export interface ServerParts extends Pick<
   Context,
@@ -29,6 +31,11 @@ export async function buildServer({
   const context = { ...parts, app, route, spend, findCaller }
 
   systemRoutes(context)
+  await app.register(appLinkRoutes, settings.appLinks)
+  await app.register(webRoutes, {
+    root: WEB_ROOT,
+    issuer: settings.oidc.issuer,
+  })
 
   return context
 }

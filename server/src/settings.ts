@@ -35,6 +35,16 @@ const proxySchema = z.union(
   ],
   "Must list the proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
 )
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(
+    /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+    'Must list SHA-256 fingerprints, each 32 pairs such as 1A:2B:3C',
+  )
+const listSchema = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
 
 const settingsSchema = z
   .object({
@@ -66,11 +76,15 @@ const settingsSchema = z
       .toLowerCase()
       .pipe(z.enum(['on', 'off'], 'Must be on or off'))
       .default('on'),
-    TRUST_PROXY: z
+    TRUST_PROXY: listSchema.pipe(z.array(proxySchema)).default([]),
+    IOS_TEAM_ID: z
       .string()
-      .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-      .pipe(z.array(proxySchema))
-      .default([]),
+      .toUpperCase()
+      .regex(/^[A-Z\d]{10}$/, 'Must be 10 letters or digits')
+      .optional(),
+    ANDROID_CERT_FINGERPRINTS: listSchema
+      .pipe(z.array(fingerprintSchema))
+      .optional(),
     LOG_LEVEL: z
       .string()
       .toLowerCase()
@@ -88,6 +102,10 @@ const settingsSchema = z
     clockStart: env.CLOCK_START,
     rateLimits: env.RATE_LIMITS === 'on',
     trustProxy: env.TRUST_PROXY,
+    appLinks: {
+      iosTeamId: env.IOS_TEAM_ID,
+      androidFingerprints: env.ANDROID_CERT_FINGERPRINTS,
+    },
     logLevel: env.LOG_LEVEL,
   }))
 

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify'
 
-export interface AppLinkOptions {
+interface AppLinkOptions {
   iosTeamId?: string
   androidFingerprints?: string[]
 }

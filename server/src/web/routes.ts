@@ -1,16 +1,21 @@
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
 
 import helmet from '@fastify/helmet'
 import serveStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 
-export interface WebOptions {
+interface WebOptions {
   /** The folder that `build:web` wrote. */
   root: string
   /** The sign-in service, which the page talks to. */
   issuer: string
 }
+
+export const WEB_ROOT = fileURLToPath(
+  new URL('../../../dist/web', import.meta.url),
+)
 
 const PREFIX = '/app'
 const ASSET_PATH = /^\/app\/(_expo|assets)\//
