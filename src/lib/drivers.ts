@@ -27,3 +27,7 @@ export function findDriver(drivers: readonly Driver[], id: string): Driver {
     nationality: '',
   }
 }
+
+export function fullName({ firstName, lastName }: Driver): string {
+  return `${firstName} ${lastName}`.trim()
+}
