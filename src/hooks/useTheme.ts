@@ -2,8 +2,10 @@ import { createContext, use, useMemo } from 'react'
 import { useColorScheme } from 'react-native'
 
 import { accents } from '@/constants/palette'
+import { allowedAccent } from '@/lib/accents'
 import { buildTheme, type Theme } from '@/lib/theme'
 import { useAppearance } from '@/stores/appearance'
+import { useIsPremium } from '@/stores/premium'
 
 export const ThemeContext = createContext(buildTheme('light', accents[0].hex))
 
@@ -16,5 +18,6 @@ export function useChosenTheme(): Theme {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light'
   const { scheme, accentHex } = useAppearance()
   const chosen = scheme === 'system' ? system : scheme
-  return useMemo(() => buildTheme(chosen, accentHex), [chosen, accentHex])
+  const accent = allowedAccent(accentHex, useIsPremium())
+  return useMemo(() => buildTheme(chosen, accent), [chosen, accent])
 }
