@@ -35,7 +35,12 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './src/assets/icon.png' },
   experiments: { baseUrl: '/app' },
-  plugins: ['expo-font', 'expo-secure-store', 'expo-web-browser'],
+  plugins: [
+    'expo-background-task',
+    'expo-font',
+    'expo-secure-store',
+    'expo-web-browser',
+  ],
 }
 
 export default config

@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo'
 
 import { App } from '@/app/App'
+import { startBackgroundWork } from '@/app/background'
 
+startBackgroundWork()
 registerRootComponent(App)
