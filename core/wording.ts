@@ -4,11 +4,17 @@ export function plural(count: number, noun: string): string {
 
 /** "Ana, Ben and Cho", or "Ana, Ben and 4 others" past `most` names. */
 export function listNames(names: readonly string[], most = 3): string {
-  const parts =
-    names.length > most
-      ? [...names.slice(0, most - 1), plural(names.length - most + 1, 'other')]
-      : names
+  const parts = names.map(inSentence)
+  if (parts.length > most)
+    parts.splice(most - 1, Infinity, plural(parts.length - most + 1, 'other'))
   return [parts.slice(0, -1).join(', '), parts.at(-1)]
     .filter(Boolean)
     .join(' and ')
+}
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/
+
+/** A name for use in a sentence, where a right-to-left one would drag its neighbours along. */
+export function inSentence(name: string): string {
+  return RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name
 }

@@ -46,12 +46,14 @@ export function useUserId(): string | undefined {
 export function usePlayerQuery<T>(
   key: QueryKey,
   load: () => Promise<T>,
+  polling?: Pick<UseQueryOptions<T>, 'refetchInterval'>,
 ): UseQueryResult<T> {
   const userId = useUserId()
   return useScreenQuery({
     queryKey: [...playerKey(userId), ...key],
     queryFn: userId ? load : skipToken,
     staleTime: SECOND,
+    ...polling,
   })
 }
 

@@ -41,10 +41,14 @@ export function useStatus(): UseQueryResult<Status> {
   return useScreenQuery({ ...statusQuery, staleTime: MINUTE })
 }
 
+/** Undefined for the current season, so that it has one cache entry however it is named. */
+export function useEarlierSeason(year?: number): number | undefined {
+  return year === useStatus().data?.season ? undefined : year
+}
+
 /** The current season's rounds or, given a year, that season's. */
 export function useRounds(year?: number): UseQueryResult<Round[]> {
-  const current = useStatus().data?.season
-  const season = year === current ? undefined : year
+  const season = useEarlierSeason(year)
   return useScreenQuery({
     queryKey: ['rounds', season],
     queryFn: () => request(api.rounds, { query: { season } }),

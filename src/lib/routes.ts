@@ -25,7 +25,7 @@ export type StackParams = {
   Group: { groupId: string }
   GroupRound: { groupId: string; roundId: string }
   HeadToHead: { groupId: string; userId: string; season?: number }
-  WhatIf: { groupId: string; roundId: string }
+  WhatIf: { groupId: string; roundId: string; rivalId?: string }
   Invite: { groupId: string }
   ManageGroup: { groupId: string }
   RenameGroup: { groupId: string }

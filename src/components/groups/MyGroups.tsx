@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+
+import { Button } from '@/components/ui/Button'
+import { Card, Section } from '@/components/ui/Card'
+import { Loaded } from '@/components/ui/Loaded'
+import { Text } from '@/components/ui/Text'
+import { useMyGroups } from '@/hooks/useGroups'
+
+import { CreateOrJoin, GroupRows } from './list/GroupRows'
+
+/** The hub's section. */
+export function MyGroups(): ReactNode {
+  const { navigate } = useNavigation()
+  const groups = useMyGroups()
+  return (
+    <Section
+      title="My groups"
+      action={
+        <Button
+          label="Challenges"
+          look="quiet"
+          onPress={() => navigate('Challenges')}
+        />
+      }
+    >
+      <Loaded bare queries={{ groups }} failure="Your groups didn't load">
+        {({ groups }) =>
+          groups.length > 0 ? (
+            <GroupRows groups={groups} />
+          ) : (
+            <Card>
+              <Text tone="muted">
+                Start a group and send your friends the link, or join theirs.
+              </Text>
+              <CreateOrJoin look="secondary" />
+            </Card>
+          )
+        }
+      </Loaded>
+    </Section>
+  )
+}

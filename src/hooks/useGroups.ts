@@ -1,0 +1,137 @@
+import { api } from '@core/api'
+import type {
+  Group,
+  GroupChange,
+  GroupDetail,
+  GroupRound,
+  GroupSummary,
+  HeadToHead,
+  Invite,
+  Player,
+} from '@core/schemas/groups'
+import { MINUTE, SECOND } from '@core/time'
+import {
+  queryOptions,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+
+import { request } from '@/lib/api/request'
+import { serverNow } from '@/lib/api/serverClock'
+import { queryClient } from '@/lib/cache/queryClient'
+
+import {
+  usePlayerMutation,
+  usePlayerQuery,
+  useScreenQuery,
+} from './useScreenQuery'
+import { useEarlierSeason } from './useSeason'
+
+type Change<Reply, Input = void> = UseMutationResult<Reply, Error, Input>
+
+export function useMyGroups(): UseQueryResult<GroupSummary[]> {
+  return usePlayerQuery(['groups'], () => request(api.myGroups))
+}
+
+/** The current season's table or, given a year, that season's. */
+export function useGroup(
+  id: string,
+  year?: number,
+): UseQueryResult<GroupDetail> {
+  const season = useEarlierSeason(year)
+  return usePlayerQuery(['group', id, 'table', season], () =>
+    request(api.group, { params: { id }, query: { season } }),
+  )
+}
+
+/** Refreshes as friends pick, and at the lock, when their picks appear. */
+export function useGroupRound(
+  id: string,
+  roundId: string,
+  locksAt?: string,
+): UseQueryResult<GroupRound> {
+  return usePlayerQuery(
+    ['group', id, 'round', roundId],
+    () => request(api.groupRound, { params: { id, roundId } }),
+    {
+      refetchInterval: ({ state }) => {
+        if (!locksAt || state.data?.phase !== 'open') return MINUTE
+        const untilLock = Date.parse(locksAt) - serverNow()
+        return untilLock < 30 * SECOND ? 2 * SECOND : 20 * SECOND
+      },
+    },
+  )
+}
+
+export function useHeadToHead(
+  id: string,
+  uid: string,
+  year?: number,
+): UseQueryResult<HeadToHead> {
+  const season = useEarlierSeason(year)
+  return usePlayerQuery(['group', id, 'versus', uid, season], () =>
+    request(api.headToHead, { params: { id, uid }, query: { season } }),
+  )
+}
+
+export function useRemovedMembers(id: string): UseQueryResult<Player[]> {
+  return usePlayerQuery(['group', id, 'removed'], () =>
+    request(api.removedMembers, { params: { id } }),
+  )
+}
+
+function inviteQuery(code: string) {
+  return queryOptions({
+    queryKey: ['invite', code],
+    queryFn: () => request(api.invite, { params: { code } }),
+    staleTime: 5 * SECOND,
+    gcTime: 5 * MINUTE,
+  })
+}
+
+export function useInvite(code: string): UseQueryResult<Invite> {
+  return useScreenQuery(inviteQuery(code))
+}
+
+export function findInvite(code: string): Promise<Invite> {
+  return queryClient.fetchQuery(inviteQuery(code))
+}
+
+export function useCreateGroup(): Change<Group, string> {
+  return usePlayerMutation((name: string) =>
+    request(api.createGroup, { body: { name } }),
+  )
+}
+
+export function useJoinGroup(): Change<Group, string> {
+  return usePlayerMutation((code: string) =>
+    request(api.joinGroup, { body: { code } }),
+  )
+}
+
+export function useChangeGroup(id: string): Change<Group, GroupChange> {
+  return usePlayerMutation((body: GroupChange) =>
+    request(api.changeGroup, { params: { id }, body }),
+  )
+}
+
+export function useRenewCode(id: string): Change<Group> {
+  return usePlayerMutation(() => request(api.renewCode, { params: { id } }))
+}
+
+/** Given the player's own id, this leaves the group. */
+export function useRemoveMember(id: string): Change<void, string> {
+  return usePlayerMutation((uid: string) =>
+    request(api.removeMember, { params: { id, uid } }),
+  )
+}
+
+export function useLetBack(id: string): Change<void, string> {
+  return usePlayerMutation((uid: string) =>
+    request(api.letBack, { params: { id, uid } }),
+  )
+}
+
+export function useDeleteGroup(id: string): Change<void> {
+  return usePlayerMutation(() => request(api.deleteGroup, { params: { id } }))
+}

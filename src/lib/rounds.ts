@@ -1,0 +1,22 @@
+import type { Round } from '@core/schemas/season'
+
+import { flagOf } from './format'
+
+export function findRound(
+  rounds: readonly Round[],
+  id: string | null | undefined,
+): Round | undefined {
+  return rounds.find((round) => round.id === id)
+}
+
+/** "🇺🇸 Miami". The id stands in for a round that is newer than the cached calendar. */
+export function roundLabel(rounds: readonly Round[], id: string): string {
+  const round = findRound(rounds, id)
+  return round ? `${flagOf(round.countryCode)} ${round.shortName}` : id
+}
+
+/** "R6", for a chart's axis. */
+export function roundTick(rounds: readonly Round[], id: string): string {
+  const round = findRound(rounds, id)
+  return round ? `R${round.number}` : ''
+}
