@@ -7,8 +7,8 @@ interface DriverError extends Error {
   constraint?: string
 }
 
-/** What the driver threw. Drizzle's wrapper quotes the statement's values, which must not reach a log. */
-export function driverError(error: unknown): DriverError | undefined {
+/** What the driver threw, inside Drizzle's wrapper. */
+function driverError(error: unknown): DriverError | undefined {
   return error instanceof DrizzleQueryError ? error.cause : undefined
 }
 

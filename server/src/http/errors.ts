@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@core/schemas/common'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 
-import { driverError, isOutage } from '../db/errors'
+import { isOutage } from '../db/errors'
 
 const STATUSES: Record<ErrorCode, number> = {
   invalid: 400,
@@ -56,8 +56,8 @@ export function sendError(
   const { status, code, message } =
     error instanceof ApiError ? error : toApiError(error)
   if (status >= 500) {
-    // The stack alone: a driver's error also carries the row and the connection.
-    const { stack } = driverError(error) ?? error
+    // The cause's stack alone: a database error also carries the statement's values.
+    const { stack } = error.cause instanceof Error ? error.cause : error
     request.log.error({ stack }, message)
   }
   void reply.status(status).send({ code, message })

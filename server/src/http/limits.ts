@@ -15,21 +15,25 @@ const LIMITS = {
 /** How many callers each limit remembers. */
 const MEMORY = { cache: 50_000 }
 
-export type LimitName = keyof typeof LIMITS
+type LimitName = keyof typeof LIMITS
 
-/** Counts one use, or throws 429. The function that it returns takes the use back. */
+/** Throws 429 once the caller has used the limit up. */
 export type Spend = (
   limit: LimitName,
   reply: FastifyReply,
-  /** Without a player, the caller's address is counted. */
-  playerId?: string,
-) => Promise<() => Promise<unknown>>
+  use?: {
+    /** Without a player, the caller's address is counted. */
+    playerId?: string
+    /** Checked against the limit, and not counted. */
+    free?: boolean
+  },
+) => Promise<void>
 
 export async function createLimits(
   app: FastifyInstance,
   enabled: boolean,
 ): Promise<Spend> {
-  if (!enabled) return async () => async () => {}
+  if (!enabled) return async () => {}
 
   await app.register(rateLimit, { global: false })
   const callers = new WeakMap<FastifyRequest, string>()
@@ -44,20 +48,19 @@ export async function createLimits(
     ]),
   )
 
-  return async (limit, reply, playerId) => {
+  return async (limit, reply, { playerId, free } = {}) => {
     const { request } = reply
     const limiter = limiters.get(limit)!
     callers.set(
       request,
       playerId ? `player ${playerId}` : normalizeIP(request.ip),
     )
-    const use = await limiter(request)
+    const use = await limiter(request, { increment: !free })
     if (!use.isAllowed && use.isExceeded) {
       void reply.header('retry-after', use.ttlInSeconds)
       const minutes = Math.ceil(use.ttl / MINUTE)
       const wait = minutes > 1 ? `${minutes} minutes` : 'a minute'
       throw new ApiError('rate_limited', `Too many tries. Try again in ${wait}`)
     }
-    return () => limiter(request, { refund: true })
   }
 }

@@ -64,6 +64,12 @@ export function signedOut(): ApiError {
   return new ApiError('unauthorized', 'Sign in to continue')
 }
 
+/** A player without a display name cannot pick or join. */
+export function requireName({ displayName }: Caller): void {
+  if (displayName === null)
+    throw new ApiError('needs_name', 'Choose a display name first')
+}
+
 export function createRoute(app: FastifyInstance, guards: Guards): Route {
   app.decorateRequest('caller', undefined)
 
@@ -89,7 +95,7 @@ export function createRoute(app: FastifyInstance, guards: Guards): Route {
         const caller = await admit(access, request, guards)
         request.setDecorator('caller', caller)
         if (method !== 'GET' && isLimitedWrite(endpoint))
-          await guards.spend('write', reply, caller?.id)
+          await guards.spend('write', reply, { playerId: caller?.id })
       },
       handler: async (request, reply) => {
         const result = await handler({

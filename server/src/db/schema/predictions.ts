@@ -2,9 +2,9 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   smallint,
   timestamp,
-  uniqueIndex,
 } from 'drizzle-orm/pg-core'
 
 import { players } from './accounts'
@@ -27,8 +27,9 @@ export const predictions = pgTable(
     p3: smallint().notNull(),
     pole: smallint().notNull(),
   },
-  (table) => [
-    uniqueIndex('predictions_by_player').on(table.playerKey, table.roundKey),
-    index('predictions_by_round').on(table.roundKey),
+  ({ playerKey, roundKey, p1, p2, p3, pole }) => [
+    primaryKey({ name: 'predictions_pkey', columns: [roundKey, playerKey] }),
+    // Holds the picks too, so a player's season is one page of it and not 24 of the table.
+    index('picks_by_player').on(playerKey, roundKey, p1, p2, p3, pole),
   ],
 )

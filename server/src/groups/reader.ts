@@ -1,0 +1,116 @@
+import { LRUCache } from 'lru-cache'
+
+import type { Db } from '../db/database'
+import type { Caller } from '../http/route'
+import { createReadPicks, type ReadPicks } from '../predictions/read'
+import type { Catalog } from '../season/catalog'
+import { noSuchGroup } from './errors'
+import { createRosterQueries, type Roster, type Stamp } from './rosters'
+import {
+  countedRounds,
+  type GroupSeason,
+  readGroupSeason,
+  readScorecards,
+  type SeasonTotal,
+  seasonTotal,
+} from './scorecards'
+
+const HELD_GROUPS = 500
+
+export interface GroupReader {
+  readPicks: ReadPicks
+  /** Refuses anyone but a member. */
+  open(groupId: string, caller: Caller): Promise<Roster>
+  groupsOf(caller: Caller): Promise<Roster[]>
+  seasonOf(
+    roster: Roster,
+    catalog: Catalog,
+    season: number | null,
+  ): Promise<GroupSeason>
+  /** The caller, and everyone who shares a group with them. */
+  friendsOf(
+    caller: Caller,
+    catalog: Catalog,
+    season: number | null,
+  ): Promise<SeasonTotal[]>
+}
+
+/**
+ * Recently read groups are held in memory under their version and the game's.
+ * Every request reads both from the database, so no server can be out of date.
+ */
+export function createGroupReader(db: Db): GroupReader {
+  const queries = createRosterQueries(db)
+  const readPicks = createReadPicks(db)
+  const heldRoster = createMemo<Roster | undefined>()
+  const heldSeason = createMemo<GroupSeason>()
+
+  async function rosterFor(
+    { key, version }: Stamp,
+    caller: Caller,
+  ): Promise<Roster | undefined> {
+    const roster = await heldRoster(`${key} ${version}`, () =>
+      queries.rosterOf(key),
+    )
+    const isMember = roster?.members.some((member) => member.key === caller.key)
+    return isMember ? roster : undefined
+  }
+
+  const reader: GroupReader = {
+    readPicks,
+
+    async open(groupId, caller) {
+      const stamp = await queries.stampOf(groupId)
+      const roster = stamp && (await rosterFor(stamp, caller))
+      if (!roster) throw noSuchGroup()
+      return roster
+    },
+
+    async groupsOf(caller) {
+      const stamps = await queries.stampsOfPlayer(caller.key)
+      const rosters = stamps.map((stamp) => rosterFor(stamp, caller))
+      return (await Promise.all(rosters)).filter((roster) => !!roster)
+    },
+
+    seasonOf: (roster, catalog, season) =>
+      heldSeason(
+        `${roster.key} ${roster.version} ${catalog.version} ${season}`,
+        () => readGroupSeason(readPicks, catalog, roster, season),
+      ),
+
+    async friendsOf(caller, catalog, season) {
+      const { key, id: userId, displayName } = caller
+      if (displayName === null) return []
+      const rosters = await reader.groupsOf(caller)
+      if (rosters.length === 0) {
+        const { scored } = countedRounds(catalog, season, null)
+        const alone = [{ key, userId, displayName }]
+        const cards = await readScorecards(readPicks, catalog, alone, scored)
+        return cards.map(seasonTotal)
+      }
+      const seasons = await Promise.all(
+        rosters.map((roster) => reader.seasonOf(roster, catalog, season)),
+      )
+      const totals = seasons.flatMap(({ totals }) => totals)
+      return [...new Map(totals.map((total) => [total.userId, total])).values()]
+    },
+  }
+  return reader
+}
+
+/** Holds the promise, so that members who open a group together share one read. */
+function createMemo<Value>(): (
+  key: string,
+  load: () => Promise<Value>,
+) => Promise<Value> {
+  const held = new LRUCache<string, Promise<Value>>({ max: HELD_GROUPS })
+  return (key, load) => {
+    let value = held.get(key)
+    if (!value) {
+      value = load()
+      held.set(key, value)
+      value.catch(() => held.delete(key))
+    }
+    return value
+  }
+}

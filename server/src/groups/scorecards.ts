@@ -1,0 +1,94 @@
+import { buildTable, placeOf, type RoundRange } from '@core/groups/table'
+import type { Contender } from '@core/ranks'
+import type {
+  Group,
+  GroupDetail,
+  Place,
+  Player,
+  Scorecard,
+} from '@core/schemas/groups'
+import { perfectPicks, scorePicks } from '@core/scoring'
+
+import { Serialized } from '../http/route'
+import { calendarOf, isScored, type ScoredRound } from '../predictions/lookups'
+import type { ReadPicks } from '../predictions/read'
+import type { Catalog } from '../season/catalog'
+import type { Member, Roster } from './rosters'
+
+/** Over the whole season, whatever a group's first round. */
+export type SeasonTotal = Player & Contender
+
+/** All that is served of a group's season. */
+export interface GroupSeason {
+  detail: Serialized<GroupDetail>
+  places: Map<string, Place>
+  totals: SeasonTotal[]
+}
+
+/** A season's scored rounds, and the range of them that the group counts. */
+export function countedRounds(
+  catalog: Catalog,
+  season: number | null,
+  firstRoundId: Group['firstRoundId'],
+): { scored: ScoredRound[]; range: RoundRange } {
+  const calendar = calendarOf(catalog, season)
+  const first = calendar.findIndex(({ id }) => id === firstRoundId)
+  const scored = calendar.filter(isScored)
+  const from = calendar.slice(0, Math.max(first, 0)).filter(isScored).length
+  return { scored, range: { from, to: scored.length } }
+}
+
+/** The picks of a scored round never change, so these are true to `catalog` whenever they are read. */
+export async function readScorecards(
+  readPicks: ReadPicks,
+  catalog: Catalog,
+  members: readonly Member[],
+  scored: readonly ScoredRound[],
+): Promise<Scorecard[]> {
+  const results = scored.map(({ result }) => perfectPicks(result))
+  const picked = await readPicks(catalog, members, scored)
+  return members.map(({ key, userId, displayName }, member) => {
+    const rounds = picked[member]!.map(
+      (picks, round) => picks && scorePicks(picks, results[round]!),
+    )
+    return {
+      userId,
+      displayName,
+      seniority: key,
+      scores: rounds.map((score) => score?.points ?? null),
+      exacts: rounds.map((score) => score?.exactPicks ?? 0),
+    }
+  })
+}
+
+export function seasonTotal(card: Scorecard): SeasonTotal {
+  const { userId, displayName, seniority, scores, exacts } = card
+  const points = sum(scores)
+  return { userId, displayName, seniority, points, exactPicks: sum(exacts) }
+}
+
+function sum(values: (number | null)[]): number {
+  return values.reduce<number>((total, value) => total + (value ?? 0), 0)
+}
+
+export async function readGroupSeason(
+  readPicks: ReadPicks,
+  catalog: Catalog,
+  { group, members }: Roster,
+  season: number | null,
+): Promise<GroupSeason> {
+  const { scored, range } = countedRounds(catalog, season, group.firstRoundId)
+  const cards = await readScorecards(readPicks, catalog, members, scored)
+  const rows = buildTable(cards, range)
+  return {
+    detail: new Serialized({
+      ...group,
+      season,
+      scoredRoundIds: scored.map(({ id }) => id),
+      countsFrom: range.from,
+      rows,
+    }),
+    places: new Map(rows.map((row) => [row.userId, placeOf(rows, row, range)])),
+    totals: cards.map(seasonTotal),
+  }
+}

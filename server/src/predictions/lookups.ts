@@ -1,0 +1,48 @@
+import type { Picks } from '@core/schemas/predictions'
+import type { RaceResult } from '@core/schemas/season'
+
+import { ApiError } from '../http/errors'
+import type { Catalog, CatalogRound, DriverKeys } from '../season/catalog'
+
+export type ScoredRound = CatalogRound & { result: RaceResult }
+
+/** The season that a request names, or else the current one. */
+export function seasonAsked(
+  catalog: Catalog,
+  season: number | undefined,
+  now: number,
+): number | null {
+  if (season === undefined) return catalog.currentSeason(now)
+  if (catalog.seasons.includes(season)) return season
+  throw new ApiError('not_found', `There is no game for ${season}`)
+}
+
+export function unknownRound(): ApiError {
+  return new ApiError('not_found', 'No such round')
+}
+
+export function roundAsked(catalog: Catalog, id: string): CatalogRound {
+  const round = catalog.round(id)
+  if (!round) throw unknownRound()
+  return round
+}
+
+export function calendarOf(
+  catalog: Catalog,
+  season: number | null,
+): readonly CatalogRound[] {
+  return season === null ? [] : catalog.roundsOf(season)
+}
+
+export function isScored(round: CatalogRound): round is ScoredRound {
+  return round.result !== null
+}
+
+export function toPicks(catalog: Catalog, keys: DriverKeys): Picks {
+  return {
+    p1: catalog.driverId(keys.p1),
+    p2: catalog.driverId(keys.p2),
+    p3: catalog.driverId(keys.p3),
+    pole: catalog.driverId(keys.pole),
+  }
+}
