@@ -1,0 +1,45 @@
+import { isDeepStrictEqual } from 'node:util'
+
+import { sameWeekend } from './identity'
+import type { HeldRound, RoundSources } from './state'
+
+/** Whether the round's picks have been shown. A lock that passes while it is cancelled shows none. */
+export function hasLocked(round: HeldRound, now: number): boolean {
+  return round.closed || (!round.cancelled && now >= Date.parse(round.locksAt))
+}
+
+/** What the feed and the operator make of a round, given what it was. */
+export function settleRound(
+  held: HeldRound | undefined,
+  sources: RoundSources,
+  now: number,
+): HeldRound {
+  const { feed, override } = sources
+  const result = override.result ?? feed.result
+  const cancelled = override.cancelled ?? (!feed.listed && !result)
+  const resultKeys = cancelled ? null : result
+
+  // Back from cancellation on another weekend, it has a new qualifying to predict.
+  const rescheduled =
+    held?.cancelled &&
+    !cancelled &&
+    !sameWeekend(held.raceDate, feed.facts.raceDate)
+  const locked = held && !rescheduled && hasLocked(held, now) ? held : null
+  const passedLock =
+    locked && now >= Date.parse(locked.locksAt) ? locked.locksAt : null
+
+  const finalizedAt = isDeepStrictEqual(resultKeys, held?.resultKeys)
+    ? (held?.finalizedAt ?? null)
+    : resultKeys && new Date(now).toISOString()
+
+  return {
+    ...sources,
+    raceDate: held && cancelled ? held.raceDate : feed.facts.raceDate,
+    locksAt: override.locksAt ?? passedLock ?? feed.facts.locksAt,
+    closed: Boolean(result || (locked && (locked.closed || cancelled))),
+    cancelled,
+    entryKeys: override.entryKeys ?? feed.entryKeys,
+    resultKeys,
+    finalizedAt,
+  }
+}
