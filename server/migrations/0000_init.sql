@@ -84,9 +84,21 @@ CREATE TABLE "sandbox_purchases" (
 );
 --> statement-breakpoint
 CREATE TABLE "drivers" (
-	"key" smallint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "drivers_key_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 32767 START WITH 1 CACHE 1),
+	"key" smallint PRIMARY KEY NOT NULL,
 	"id" text NOT NULL,
+	"former_ids" text[] NOT NULL,
+	"facts" jsonb NOT NULL,
 	CONSTRAINT "drivers_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_state" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"polls" integer NOT NULL,
+	"polled_at" timestamp with time zone NOT NULL,
+	"failures" integer NOT NULL,
+	"error" text,
+	"fingerprint" jsonb,
+	"loaded_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "game_state" (
@@ -95,19 +107,30 @@ CREATE TABLE "game_state" (
 );
 --> statement-breakpoint
 CREATE TABLE "rounds" (
-	"key" smallint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "rounds_key_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 32767 START WITH 1 CACHE 1),
+	"key" smallint PRIMARY KEY NOT NULL,
 	"id" text NOT NULL,
+	"former_ids" text[] NOT NULL,
 	"season" smallint NOT NULL,
+	"feed" jsonb NOT NULL,
+	"override" jsonb NOT NULL,
 	"race_date" date NOT NULL,
 	"locks_at" timestamp with time zone NOT NULL,
-	"closed" boolean DEFAULT false NOT NULL,
-	"cancelled" boolean DEFAULT false NOT NULL,
+	"closed" boolean NOT NULL,
+	"cancelled" boolean NOT NULL,
 	"p1" smallint,
 	"p2" smallint,
 	"p3" smallint,
 	"pole" smallint,
+	"finalized_at" timestamp with time zone,
 	"entry_keys" smallint[] NOT NULL,
 	CONSTRAINT "rounds_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "seasons" (
+	"year" smallint PRIMARY KEY NOT NULL,
+	"feed" jsonb NOT NULL,
+	"fetched_at" timestamp with time zone NOT NULL,
+	"seats" jsonb NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_key_players_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."players"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

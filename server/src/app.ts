@@ -1,9 +1,14 @@
 import { createFindCaller } from './accounts/sessions'
+import { adminRoutes } from './admin/routes'
 import type { Context } from './http/context'
 import { createFastify, type LogStream } from './http/fastify'
 import { createLimits } from './http/limits'
 import { createRoute } from './http/route'
 import { systemRoutes } from './http/systemRoutes'
+import type { Catalogs } from './season/catalog'
+import { createCatalogs } from './season/catalogs'
+import { createPoller, type Poller } from './season/poller'
+import { seasonRoutes } from './season/routes'
 import { appLinkRoutes } from './web/appLinks'
 import { WEB_ROOT, webRoutes } from './web/routes'
 
@@ -15,7 +20,10 @@ export interface ServerParts extends Pick<
   logStream?: LogStream
 }
 
-export type Server = Context
+export interface Server extends Context {
+  catalogs: Catalogs
+  poller: Poller
+}
 
 /** The server, not yet listening, so that more routes can be added. */
 export async function buildServer({
@@ -29,13 +37,17 @@ export async function buildServer({
   const { adminToken } = settings
   const route = createRoute(app, { findCaller, adminToken, spend })
   const context = { ...parts, app, route, spend, findCaller }
+  const catalogs = createCatalogs(db)
+  const poller = createPoller(context, catalogs)
 
-  systemRoutes(context)
+  systemRoutes(context, poller.isLoading)
+  seasonRoutes(context, catalogs)
+  adminRoutes(context, catalogs, poller)
   await app.register(appLinkRoutes, settings.appLinks)
   await app.register(webRoutes, {
     root: WEB_ROOT,
     issuer: settings.oidc.issuer,
   })
 
-  return context
+  return { ...context, catalogs, poller }
 }

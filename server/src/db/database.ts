@@ -20,7 +20,12 @@ export interface Database {
 export const drizzleOptions = { casing: 'snake_case' } as const
 
 /** Every advisory lock of this database. */
-const LOCKS = { migration: 7000, season: 7001, roster: 7002 } as const
+const LOCKS = {
+  migration: 7000,
+  season: 7001,
+  roster: 7002,
+  feed: 7003,
+} as const
 
 export const MIGRATION_LOCK = LOCKS.migration
 

@@ -4,18 +4,25 @@ import { z } from 'zod'
 
 import { clockTimeSchema } from '../settings'
 import type { Context } from './context'
+import { ApiError } from './errors'
 
-export function systemRoutes({ route, db, clock }: Context): void {
+export function systemRoutes(
+  { route, db, clock }: Context,
+  isLoading: () => Promise<boolean>,
+): void {
   route(
     {
       method: 'GET',
       url: '/health',
-      summary: '200 while the server can reach its database',
+      summary:
+        '200 once it has tried to load a season, while it reaches its database',
       access: 'guest',
       reply: z.object({ status: z.literal('ok') }),
     },
     async () => {
       await db.execute(sql`select 1`)
+      if (await isLoading())
+        throw new ApiError('unavailable', 'The season is being loaded')
       return { status: 'ok' as const }
     },
   )

@@ -1,27 +1,28 @@
 import { type RoundPhase, roundPhase } from '@core/rounds'
-import type { Slot } from '@core/schemas/predictions'
 import type { RaceResult } from '@core/schemas/season'
 
-/** Picks or a result, as the keys of four drivers. */
-export type DriverKeys = Record<Slot, number>
+import { groupBy } from '../feed/collections'
+import {
+  byKey,
+  found,
+  type HeldDriver,
+  type HeldRound,
+  type HeldSeason,
+  indexById,
+  mapSlots,
+  type SeasonState,
+} from './rules/state'
+import { currentSeason } from './rules/timeline'
 
-export interface CatalogRound {
-  key: number
-  id: string
-  season: number
+export type { DriverKeys } from './rules/state'
+
+export interface CatalogRound extends HeldRound {
   number: number
   /** Such as "Miami Grand Prix". */
   name: string
   shortName: string
-  raceDate: string
-  locksAt: string
-  /** Locked for good, whatever the times say. */
-  closed: boolean
-  cancelled: boolean
-  /** Null for a cancelled round, as is `resultKeys`. */
+  /** Null for a cancelled round. */
   result: RaceResult | null
-  resultKeys: DriverKeys | null
-  entryKeys: number[]
 }
 
 /** The seasons' drivers, rounds and results at one version. `now` is in milliseconds. */
@@ -29,12 +30,17 @@ export interface Catalog {
   readonly version: number
   /** Every playable season, newest first. */
   readonly seasons: readonly number[]
+  /** Of every season, in calendar order. */
+  readonly rounds: readonly CatalogRound[]
   /** Null until a release has loaded. */
   currentSeason(now: number): number | null
+  season(year: number): HeldSeason | undefined
   /** In calendar order, cancelled ones included. */
   roundsOf(season: number): readonly CatalogRound[]
+  /** Takes a former id too. */
   round(id: string): CatalogRound | undefined
   roundByKey(key: number): CatalogRound | undefined
+  driver(key: number): HeldDriver
   /** Takes a former id too. */
   driverKey(id: string): number | undefined
   driverId(key: number): string
@@ -51,4 +57,39 @@ export function phaseOf(round: CatalogRound, now: number): RoundPhase {
   const { closed, cancelled, locksAt, result } = round
   const status = cancelled ? 'cancelled' : 'scheduled'
   return roundPhase({ status, locked: closed, locksAt, result }, now)
+}
+
+export function buildCatalog(version: number, state: SeasonState): Catalog {
+  const drivers = byKey(state.drivers)
+  const driversById = indexById(state.drivers)
+  const driverId = (key: number) => found(drivers, key).id
+
+  function resultOf(round: HeldRound): RaceResult | null {
+    const { id: roundId, resultKeys, finalizedAt } = round
+    if (!resultKeys || !finalizedAt) return null
+    const { p1, p2, p3, pole } = mapSlots(resultKeys, driverId)
+    return { roundId, poleDriverId: pole, podium: [p1, p2, p3], finalizedAt }
+  }
+
+  const rounds = state.rounds.map((round) => {
+    const { number, name, shortName } = round.feed.facts
+    return { ...round, number, name, shortName, result: resultOf(round) }
+  })
+  const roundsByKey = byKey(rounds)
+  const roundsById = indexById(rounds)
+  const calendars = groupBy(rounds, ({ season }) => season)
+
+  return {
+    version,
+    seasons: state.seasons.map(({ year }) => year).reverse(),
+    rounds,
+    currentSeason: (now) => currentSeason(rounds, now),
+    season: (year) => state.seasons.find((season) => season.year === year),
+    roundsOf: (season) => calendars.get(season) ?? [],
+    round: (id) => roundsById.get(id),
+    roundByKey: (key) => roundsByKey.get(key),
+    driver: (key) => found(drivers, key),
+    driverKey: (id) => driversById.get(id)?.key,
+    driverId,
+  }
 }

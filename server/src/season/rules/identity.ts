@@ -2,12 +2,7 @@ import { DAY } from '@core/time'
 
 import { only } from '../../feed/collections'
 import type { FeedDriver, FeedRound, RoundFacts } from '../../feed/model'
-import {
-  type HeldDriver,
-  type HeldRound,
-  indexById,
-  type Keyed,
-} from './state'
+import { type HeldDriver, type HeldRound, indexById, type Keyed } from './state'
 
 /**
  * Gives each item of a release the key it is held under, or a new one. An id that

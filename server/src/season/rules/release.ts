@@ -39,7 +39,11 @@ export function applyRelease(
   const unlisted = state.rounds
     .filter(({ key }) => !listed.has(key))
     .map((held) =>
-      settleRound(held, { ...held, feed: { ...held.feed, listed: false } }, now),
+      settleRound(
+        held,
+        { ...held, feed: { ...held.feed, listed: false } },
+        now,
+      ),
     )
 
   const seasons = new Map(state.seasons.map((held) => [held.year, held]))

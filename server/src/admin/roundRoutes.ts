@@ -1,0 +1,152 @@
+import { podiumSlots } from '@core/schemas/predictions'
+
+import type { Context } from '../http/context'
+import { ApiError } from '../http/errors'
+import {
+  buildCatalog,
+  type Catalog,
+  type CatalogRound,
+  type Catalogs,
+  phaseOf,
+} from '../season/catalog'
+import { changeSeason } from '../season/change'
+import { seasonOf } from '../season/routes'
+import { applyOverride } from '../season/rules/overrides'
+import { mapSlots, type Override } from '../season/rules/state'
+import { driversView } from '../season/views/drivers'
+import {
+  adminApi,
+  type OverrideName,
+  overrideNames,
+  type RoundReport,
+} from './api'
+import {
+  refuseRepeatedDriver,
+  resolveDriver,
+  resolveRound,
+  resolveTime,
+} from './resolve'
+
+const FIELDS: Record<OverrideName, keyof Override> = {
+  result: 'result',
+  lock: 'locksAt',
+  entries: 'entryKeys',
+  cancellation: 'cancelled',
+}
+
+function reportOf(
+  catalog: Catalog,
+  round: CatalogRound,
+  now: number,
+): RoundReport {
+  const { id, number, season, locksAt, resultKeys, entryKeys } = round
+  return {
+    id,
+    number,
+    phase: phaseOf(round, now),
+    locksAt,
+    result:
+      resultKeys &&
+      mapSlots(resultKeys, (key) => catalog.driver(key).facts.code),
+    entries: driversView(catalog, season, entryKeys).map(({ code }) => code),
+    overrides: overrideNames.filter((name) => FIELDS[name] in round.override),
+  }
+}
+
+type Decide = (catalog: Catalog, round: CatalogRound, now: number) => Override
+
+export function roundRoutes(context: Context, catalogs: Catalogs): void {
+  const { app, route, clock } = context
+
+  async function report(typedId: string): Promise<RoundReport> {
+    const catalog = await catalogs.latest()
+    const now = clock.now()
+    return reportOf(catalog, resolveRound(catalog, typedId, now), now)
+  }
+
+  /** `decide` sees the season under its lock, so nothing can change between check and write. */
+  async function override(typedId: string, decide: Decide) {
+    let id = typedId
+    await changeSeason(context, (state, now) => {
+      const catalog = buildCatalog(0, state)
+      const round = resolveRound(catalog, typedId, now)
+      id = round.id
+      return applyOverride(state, round.key, decide(catalog, round, now), now)
+    })
+    const round = await report(id)
+    app.log.info({ round }, 'operator: round changed')
+    return round
+  }
+
+  route(adminApi.rounds, async ({ query }) => {
+    const catalog = await catalogs.latest()
+    const now = clock.now()
+    return catalog
+      .roundsOf(seasonOf(catalog, now, query.season))
+      .map((round) => reportOf(catalog, round, now))
+  })
+
+  route(adminApi.round, ({ params }) => report(params.id))
+
+  route(adminApi.setResult, ({ params, body }) =>
+    override(params.id, (catalog, round) => {
+      const result = mapSlots(body, (typed) =>
+        resolveDriver(catalog, round, typed),
+      )
+      refuseRepeatedDriver(
+        catalog,
+        podiumSlots.map((slot) => result[slot]),
+      )
+      return { result }
+    }),
+  )
+
+  route(adminApi.setLock, ({ params, body }) =>
+    override(params.id, (_catalog, _round, now) => ({
+      locksAt: resolveTime(body.locksAt, now),
+    })),
+  )
+
+  route(adminApi.setEntries, ({ params, body }) =>
+    override(params.id, (catalog, round) => {
+      const entryKeys = body.drivers.map((typed) =>
+        resolveDriver(catalog, round, typed),
+      )
+      refuseRepeatedDriver(catalog, entryKeys)
+      return { entryKeys }
+    }),
+  )
+
+  route(adminApi.swapEntry, ({ params, body }) =>
+    override(params.id, (catalog, round) => {
+      const leaving = resolveDriver(catalog, round, body.leaving)
+      const joining = resolveDriver(catalog, round, body.joining)
+      const refuse = (typed: string, why: string) =>
+        new ApiError('invalid', `${typed} is ${why} entered in ${round.id}`)
+      if (!round.entryKeys.includes(leaving)) throw refuse(body.leaving, 'not')
+      if (round.entryKeys.includes(joining))
+        throw refuse(body.joining, 'already')
+      return {
+        entryKeys: round.entryKeys.map((key) =>
+          key === leaving ? joining : key,
+        ),
+      }
+    }),
+  )
+
+  route(adminApi.setCancellation, ({ params, body }) =>
+    override(params.id, () => body),
+  )
+
+  route(adminApi.clear, ({ params }) =>
+    override(params.id, (_catalog, round) => {
+      const field = FIELDS[params.override]
+      if (!(field in round.override))
+        throw new ApiError(
+          'invalid',
+          `${round.id} has no ${params.override} override to clear`,
+        )
+      return { [field]: undefined }
+    }),
+  )
+}

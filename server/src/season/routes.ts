@@ -1,0 +1,101 @@
+import { api } from '@core/api'
+
+import type { Context } from '../http/context'
+import { ApiError } from '../http/errors'
+import {
+  type Catalog,
+  type CatalogRound,
+  type Catalogs,
+  phaseOf,
+} from './catalog'
+import { readFeedState } from './feedState'
+import { cachedReply } from './replies'
+import { driversView } from './views/drivers'
+import { momentOf, roundDetailView, roundView } from './views/rounds'
+import { standingsView } from './views/standings'
+
+/** The season asked for, or else the current one. */
+export function seasonOf(
+  catalog: Catalog,
+  now: number,
+  asked?: number,
+): number {
+  const current = catalog.currentSeason(now)
+  if (current === null)
+    throw new ApiError('unavailable', 'The season has not been loaded yet')
+  if (asked !== undefined && !catalog.season(asked))
+    throw new ApiError('not_found', `No season ${asked}`)
+  return asked ?? current
+}
+
+const momentsOf = (rounds: readonly CatalogRound[], now: number) =>
+  JSON.stringify(rounds.map((round) => momentOf(round, now)))
+
+export function seasonRoutes(context: Context, catalogs: Catalogs): void {
+  const { route, db, clock, settings } = context
+
+  async function load(asked?: number) {
+    const catalog = await catalogs.latest()
+    const now = clock.now()
+    return { catalog, now, season: seasonOf(catalog, now, asked) }
+  }
+
+  route(api.status, async () => {
+    const catalog = await catalogs.latest()
+    const feed = await readFeedState(db)
+    return {
+      version: catalog.version,
+      season: catalog.currentSeason(clock.now()),
+      seasons: [...catalog.seasons],
+      feedHealthy: !feed?.failures,
+      signIn: settings.oidc,
+      demo: (await context.demo?.()) ?? null,
+    }
+  })
+
+  route(api.standings, async ({ query: { kind }, reply }) => {
+    const { catalog, season } = await load()
+    return cachedReply(reply, catalog, { name: `${kind}s ${season}` }, () =>
+      standingsView(catalog, season, kind),
+    )
+  })
+
+  route(api.rounds, async ({ query, reply }) => {
+    const { catalog, now, season } = await load(query.season)
+    const rounds = catalog.roundsOf(season)
+    const key = { name: `rounds ${season}`, moment: momentsOf(rounds, now) }
+    return cachedReply(reply, catalog, key, () =>
+      rounds.map((round) => roundView(catalog, round, now)),
+    )
+  })
+
+  route(api.round, async ({ params, reply }) => {
+    const { catalog, now } = await load()
+    const round = catalog.round(params.id)
+    if (!round) throw new ApiError('not_found', 'No such round')
+    const key = { name: `round ${round.id}`, moment: momentsOf([round], now) }
+    return cachedReply(reply, catalog, key, () =>
+      roundDetailView(catalog, round, now),
+    )
+  })
+
+  route(api.drivers, async ({ query, reply }) => {
+    const { catalog, now, season } = await load(query.season)
+    if (query.season !== undefined) {
+      const seats = catalog.season(season)?.seats ?? []
+      return cachedReply(reply, catalog, { name: `seats ${season}` }, () =>
+        driversView(
+          catalog,
+          season,
+          seats.map(({ key }) => key),
+        ),
+      )
+    }
+    const round =
+      catalog.rounds.find((next) => phaseOf(next, now) === 'open') ??
+      catalog.roundsOf(season).findLast(({ cancelled }) => !cancelled)
+    return cachedReply(reply, catalog, { name: `entries ${round?.id}` }, () =>
+      round ? driversView(catalog, round.season, round.entryKeys) : [],
+    )
+  })
+}

@@ -1,0 +1,71 @@
+import { DAY } from '@core/time'
+
+import { ApiError } from '../../http/errors'
+import { seatDrivers } from './seats'
+import { hasLocked, settleRound } from './settle'
+import {
+  byKey,
+  found,
+  type HeldRound,
+  type Override,
+  type SeasonState,
+} from './state'
+
+/** The state after the operator sets parts of a round's override, or clears those given as undefined. */
+export function applyOverride(
+  state: SeasonState,
+  roundKey: number,
+  change: Override,
+  now: number,
+): SeasonState {
+  const held = found(byKey(state.rounds), roundKey)
+  if (change.result) checkResult(held, now)
+  if ('locksAt' in change) checkLock(held, change.locksAt, now)
+
+  const override = Object.fromEntries(
+    Object.entries({ ...held.override, ...change }).filter(
+      ([, value]) => value !== undefined,
+    ),
+  )
+  const round = settleRound(held, { ...held, override }, now)
+  return seatDrivers({
+    ...state,
+    rounds: state.rounds.map((other) => (other === held ? round : other)),
+  })
+}
+
+// A result locks a round for good, so a slip in its name must not reach an open one.
+function checkResult(round: HeldRound, now: number): void {
+  if (round.cancelled)
+    throw new ApiError(
+      'cancelled',
+      `${round.id} is cancelled. Reinstate it before giving it a result`,
+    )
+  if (!hasLocked(round, now))
+    throw new ApiError(
+      'invalid',
+      `${round.id} takes picks until ${round.locksAt}. If it has really been run, set its lock to "now" first`,
+    )
+}
+
+function checkLock(
+  round: HeldRound,
+  locksAt: string | undefined,
+  now: number,
+): void {
+  const wanted = Date.parse(locksAt ?? round.feed.facts.locksAt)
+  if (!hasLocked(round, now)) {
+    if (wanted <= now && wanted < Date.parse(round.raceDate) - 7 * DAY)
+      throw new ApiError(
+        'invalid',
+        `That would lock ${round.id} for good, over a week before its race on ${round.raceDate}. Check the round and the date`,
+      )
+    return
+  }
+  const recordOnly = round.resultKeys && now < Date.parse(round.locksAt)
+  if (wanted > now && !recordOnly)
+    throw new ApiError(
+      'locked',
+      `${round.id} has locked and its picks have been shown, so it cannot reopen`,
+    )
+}
