@@ -23,6 +23,8 @@ interface Props {
   title?: string
   /** Beside the title. */
   action?: ReactNode
+  /** Stays above the content as it scrolls, and so does the title. */
+  pinned?: ReactNode
   /** Pinned under the content, for the screen's main action. */
   footer?: ReactNode
   /** Room for `Columns` on a tablet. */
@@ -37,6 +39,7 @@ export function Screen({
   children,
   title,
   action,
+  pinned,
   footer,
   wide,
   fixed,
@@ -59,18 +62,19 @@ export function Screen({
     styles.page,
     { maxWidth: wide ? size.widePage : size.narrowPage },
   ]
+  const head = title && (
+    <Row style={styles.head}>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      {action}
+    </Row>
+  )
   const content = (
     <View
       style={[page, fixed && styles.fill, !footer && { paddingBottom: bottom }]}
     >
-      {title && (
-        <Row style={styles.head}>
-          <Text role="heading" variant="display">
-            {title}
-          </Text>
-          {action}
-        </Row>
-      )}
+      {!pinned && head}
       {children}
     </View>
   )
@@ -84,6 +88,12 @@ export function Screen({
         inTabs && { paddingTop: insets.top },
       ]}
     >
+      {pinned && (
+        <View style={[page, styles.pinned]}>
+          {head}
+          {pinned}
+        </View>
+      )}
       {fixed ? (
         content
       ) : (
@@ -122,5 +132,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   head: { justifyContent: 'space-between', minHeight: size.touch },
+  pinned: { gap: space.sm, paddingBottom: space.sm },
   footer: { borderTopWidth: 1 },
 })
