@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // Without it, Android 12 and later may hold a reminder back past the start.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './src/assets/adaptive-icon.png',
       backgroundColor: '#0B1120',
@@ -38,6 +40,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-background-task',
     'expo-font',
+    ['expo-notifications', { icon: './src/assets/notification-icon.png' }],
     'expo-secure-store',
     'expo-web-browser',
   ],

@@ -20,6 +20,7 @@ import { persistence } from '@/lib/cache/persistence'
 import { queryClient } from '@/lib/cache/queryClient'
 
 import { Navigation } from './navigation/Navigation'
+import { useNotificationUpkeep } from './notifications'
 
 followDeviceSignals()
 
@@ -58,6 +59,7 @@ function WhenRestored({ children }: { children: ReactNode }): ReactNode {
 
 function Running(): ReactNode {
   useStatusPolling()
+  useNotificationUpkeep()
   return (
     <>
       <DemoBar>

@@ -4,7 +4,13 @@ import { request } from '@/lib/api/request'
 import { runInBackground } from '@/lib/background/task'
 import { push } from '@/lib/push'
 
+import { startResultsNotifications, syncReminders } from './notifications'
+
 /** Sets up what has to work with no screen: results handlers and the background task. */
 export function startBackgroundWork(): void {
-  runInBackground([async () => push.checkResults(await request(api.status))])
+  startResultsNotifications()
+  runInBackground([
+    async () => syncReminders(await request(api.rounds, { query: {} })),
+    async () => push.checkResults(await request(api.status)),
+  ])
 }

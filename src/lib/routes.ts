@@ -15,6 +15,9 @@ export type StackParams = {
   Rename: undefined
   DeleteAccount: undefined
 
+  StandingDetail: { kind: StandingKind; entityId: string }
+  RaceOverview: { roundId: string }
+
   PredictEntry: { roundId: string }
   Leaderboard: undefined
 

@@ -1,3 +1,4 @@
+import { Appearance as NativeAppearance, Platform } from 'react-native'
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 
@@ -15,3 +16,11 @@ export const useAppearance = create<Appearance>()(
     keptOnDevice('appearance'),
   ),
 )
+
+// The keyboard, the share sheet and system dialogs follow the choice too.
+if (Platform.OS !== 'web')
+  useAppearance.subscribe(({ scheme }) =>
+    NativeAppearance.setColorScheme(
+      scheme === 'system' ? 'unspecified' : scheme,
+    ),
+  )

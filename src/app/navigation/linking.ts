@@ -27,6 +27,12 @@ export const linking: LinkingOptions<StackParams> = {
       Rename: 'account/name',
       DeleteAccount: 'account/delete',
 
+      StandingDetail: {
+        path: 'standings/:kind/:entityId',
+        parse: { kind: (kind) => (kind === 'team' ? 'team' : 'driver') },
+      },
+      RaceOverview: 'calendar/:roundId',
+
       PredictEntry: 'predict/:roundId',
       Leaderboard: 'leaderboard',
 

@@ -1,0 +1,16 @@
+import { api } from '@core/api'
+import type { RoundDetail } from '@core/schemas/season'
+import type { UseQueryResult } from '@tanstack/react-query'
+
+import { request } from '@/lib/api/request'
+
+import { useScreenQuery } from './useScreenQuery'
+import { SEASON_STALE_TIME } from './useSeason'
+
+export function useRoundDetail(id: string): UseQueryResult<RoundDetail> {
+  return useScreenQuery({
+    queryKey: ['round', id],
+    queryFn: () => request(api.round, { params: { id } }),
+    staleTime: SEASON_STALE_TIME,
+  })
+}

@@ -1,0 +1,43 @@
+import { create } from 'zustand'
+import { persist } from 'zustand/middleware'
+
+import { keptOnDevice } from '@/lib/deviceStorage'
+import { push } from '@/lib/push'
+import type { Permission } from '@/lib/push/types'
+
+export type Toggles = Record<'sessions' | 'lock' | 'results', boolean>
+
+const allOff: Toggles = { sessions: false, lock: false, results: false }
+
+export const useToggles = create<Toggles>()(
+  persist<Toggles>(() => allOff, keptOnDevice('notifications')),
+)
+
+/** The system's answer when last checked. */
+export const usePermission = create<Permission>(() => 'unasked')
+
+export async function checkPermission(): Promise<Permission> {
+  const permission = await push.getPermission()
+  usePermission.setState(permission)
+  return permission
+}
+
+/** Turning a toggle on asks for permission, and it stays off without it. */
+export async function setToggle(
+  name: keyof Toggles,
+  isOn: boolean,
+): Promise<void> {
+  if (isOn && usePermission.getState() !== 'granted')
+    usePermission.setState(await push.requestPermission())
+  useToggles.setState({
+    [name]: isOn && usePermission.getState() === 'granted',
+  })
+}
+
+/** What may be sent now. Safe in a background start, before storage has been read. */
+export async function allowedToggles(): Promise<Toggles> {
+  if (!useToggles.persist.hasHydrated()) await useToggles.persist.rehydrate()
+  return (await checkPermission()) === 'granted'
+    ? useToggles.getState()
+    : allOff
+}
