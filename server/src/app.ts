@@ -1,10 +1,12 @@
 import { createFindCaller } from './accounts/sessions'
 import { adminRoutes } from './admin/routes'
+import { gameRoutes } from './game'
 import type { Context } from './http/context'
 import { createFastify, type LogStream } from './http/fastify'
 import { createLimits } from './http/limits'
 import { createRoute } from './http/route'
 import { systemRoutes } from './http/systemRoutes'
+import { sandboxRoutes } from './sandbox/routes'
 import type { Catalogs } from './season/catalog'
 import { createCatalogs } from './season/catalogs'
 import { createPoller, type Poller } from './season/poller'
@@ -42,6 +44,8 @@ export async function buildServer({
 
   systemRoutes(context, poller.isLoading)
   seasonRoutes(context, catalogs)
+  gameRoutes(context, catalogs)
+  sandboxRoutes(context)
   adminRoutes(context, catalogs, poller)
   await app.register(appLinkRoutes, settings.appLinks)
   await app.register(webRoutes, {

@@ -3,6 +3,8 @@ import { z } from 'zod'
 const LATEST_RELEASE =
   'https://github.com/f1db/f1db/releases/latest/download/f1db-csv.zip'
 
+export const DEFAULT_PORT = 8080
+
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/
 
 /** Keys fetched over plain http could be anyone's. */
@@ -53,7 +55,7 @@ const settingsSchema = z
       .int(portError)
       .min(0, portError)
       .max(65535, portError)
-      .default(8080),
+      .default(DEFAULT_PORT),
     HOST: z.string().default('127.0.0.1'),
     DATABASE_URL: z
       .string()

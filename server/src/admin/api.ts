@@ -5,6 +5,7 @@ import {
   seasonQuerySchema,
 } from '@core/schemas/common'
 import { picksSchema } from '@core/schemas/predictions'
+import { purchaseSchema, sandboxAccountSchema } from '@core/schemas/purchases'
 import { z } from 'zod'
 
 const feedReportSchema = z.object({
@@ -141,5 +142,13 @@ export const adminApi = {
     access: 'operator',
     body: z.object({ group: idSchema.describe('Its code, link or id') }),
     reply: renamed,
+  },
+  refund: {
+    method: 'POST',
+    url: '/admin/sandbox/refund',
+    summary: "Make a sandbox store account's purchase inactive",
+    access: 'operator',
+    body: sandboxAccountSchema,
+    reply: purchaseSchema,
   },
 } as const satisfies Record<string, Endpoint>

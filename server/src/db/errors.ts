@@ -8,7 +8,7 @@ interface DriverError extends Error {
 }
 
 /** What the driver threw, inside Drizzle's wrapper. */
-function driverError(error: unknown): DriverError | undefined {
+export function driverError(error: unknown): DriverError | undefined {
   return error instanceof DrizzleQueryError ? error.cause : undefined
 }
 

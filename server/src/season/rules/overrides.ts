@@ -39,7 +39,7 @@ function checkResult(round: HeldRound, now: number): void {
   if (round.cancelled)
     throw new ApiError(
       'cancelled',
-      `${round.id} is cancelled. Reinstate it before giving it a result`,
+      `${round.id} is cancelled. Clear that, or keep the round, before giving it a result`,
     )
   if (!hasLocked(round, now))
     throw new ApiError(
