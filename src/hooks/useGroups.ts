@@ -1,7 +1,7 @@
 import { api } from '@core/api'
+import { seasonOf } from '@core/rounds'
 import type {
   Group,
-  GroupChange,
   GroupDetail,
   GroupRound,
   GroupSummary,
@@ -9,6 +9,7 @@ import type {
   Invite,
   Player,
 } from '@core/schemas/groups'
+import type { Driver, Round } from '@core/schemas/season'
 import { MINUTE, SECOND } from '@core/time'
 import {
   queryOptions,
@@ -19,15 +20,16 @@ import {
 import { request } from '@/lib/api/request'
 import { serverNow } from '@/lib/api/serverClock'
 import { queryClient } from '@/lib/cache/queryClient'
+import { findRound } from '@/lib/rounds'
 
 import {
   usePlayerMutation,
   usePlayerQuery,
   useScreenQuery,
 } from './useScreenQuery'
-import { useEarlierSeason } from './useSeason'
+import { useDrivers, useEarlierSeason, useRounds } from './useSeason'
 
-type Change<Reply, Input = void> = UseMutationResult<Reply, Error, Input>
+type Change<Reply, Input> = UseMutationResult<Reply, Error, Input>
 
 export function useMyGroups(): UseQueryResult<GroupSummary[]> {
   return usePlayerQuery(['groups'], () => request(api.myGroups))
@@ -45,7 +47,7 @@ export function useGroup(
 }
 
 /** Refreshes as friends pick, and at the lock, when their picks appear. */
-export function useGroupRound(
+function useGroupRound(
   id: string,
   roundId: string,
   locksAt?: string,
@@ -109,29 +111,29 @@ export function useJoinGroup(): Change<Group, string> {
   )
 }
 
-export function useChangeGroup(id: string): Change<Group, GroupChange> {
-  return usePlayerMutation((body: GroupChange) =>
-    request(api.changeGroup, { params: { id }, body }),
+export function useRenameGroup(id: string): Change<Group, string> {
+  return usePlayerMutation((name: string) =>
+    request(api.changeGroup, { params: { id }, body: { name } }),
   )
 }
 
-export function useRenewCode(id: string): Change<Group> {
-  return usePlayerMutation(() => request(api.renewCode, { params: { id } }))
-}
-
-/** Given the player's own id, this leaves the group. */
-export function useRemoveMember(id: string): Change<void, string> {
-  return usePlayerMutation((uid: string) =>
-    request(api.removeMember, { params: { id, uid } }),
-  )
-}
-
-export function useLetBack(id: string): Change<void, string> {
-  return usePlayerMutation((uid: string) =>
-    request(api.letBack, { params: { id, uid } }),
-  )
-}
-
-export function useDeleteGroup(id: string): Change<void> {
-  return usePlayerMutation(() => request(api.deleteGroup, { params: { id } }))
+/** All that a screen about one round in one group needs, asked for at once. */
+export function useRoundInGroup(
+  id: string,
+  roundId: string,
+): {
+  entries: UseQueryResult<GroupRound>
+  group: UseQueryResult<GroupDetail>
+  rounds: UseQueryResult<Round[]>
+  drivers: UseQueryResult<Driver[]>
+} {
+  const season = seasonOf(roundId)
+  const rounds = useRounds(season)
+  const locksAt = findRound(rounds.data ?? [], roundId)?.locksAt
+  return {
+    entries: useGroupRound(id, roundId, locksAt),
+    group: useGroup(id, season),
+    rounds,
+    drivers: useDrivers(season),
+  }
 }

@@ -32,6 +32,12 @@ export function formatTimeLeft(milliseconds: number): string {
   return `${minutes}m ${Math.floor((left % MINUTE) / SECOND)}s`
 }
 
+/** For text that does not tick: "2d 5h", "5h 12m" or "13m". */
+export function formatMinutesLeft(milliseconds: number): string {
+  const wholeMinutes = Math.ceil(milliseconds / MINUTE) * MINUTE
+  return formatTimeLeft(wholeMinutes).replace(' 0s', '')
+}
+
 export function formatSigned(value: number): string {
   if (value === 0) return '0'
   return value > 0 ? `+${value}` : `−${-value}`

@@ -25,7 +25,7 @@ export type StackParams = {
   NewGroup: undefined
   EnterCode: undefined
   Join: { code: string }
-  Group: { groupId: string }
+  Group: { groupId: string; season?: number }
   GroupRound: { groupId: string; roundId: string }
   HeadToHead: { groupId: string; userId: string; season?: number }
   WhatIf: { groupId: string; roundId: string; rivalId?: string }

@@ -1,6 +1,7 @@
+import { Alert, Platform } from 'react-native'
 import { create } from 'zustand'
 
-interface Question {
+export interface Question {
   title: string
   message: string
   action: string
@@ -17,14 +18,23 @@ export const usePrompts = create<Prompts>(() => ({
   toast: null,
 }))
 
-/** Asks in the app's own dialog, since `Alert.alert` does nothing on the web. */
+/** Asks in the phone's own alert. On the web, which has none, `ConfirmDialog` asks. */
 export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (agreed: boolean): void => {
       usePrompts.setState({ question: null })
       resolve(agreed)
     }
-    usePrompts.setState({ question: { ...question, answer } })
+    if (Platform.OS === 'web')
+      return usePrompts.setState({ question: { ...question, answer } })
+    Alert.alert(question.title, question.message, [
+      { text: 'Cancel', style: 'cancel', onPress: () => answer(false) },
+      {
+        text: question.action,
+        style: question.destructive ? 'destructive' : 'default',
+        onPress: () => answer(true),
+      },
+    ])
   })
 }
 

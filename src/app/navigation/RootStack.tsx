@@ -8,6 +8,18 @@ import { RaceOverviewScreen } from '../screens/RaceOverviewScreen'
 import { RenameScreen } from '../screens/RenameScreen'
 import { SignInScreen } from '../screens/SignInScreen'
 import { StandingDetailScreen } from '../screens/StandingDetailScreen'
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen'
+import { ChallengesScreen } from '../screens/ChallengesScreen'
+import { NewGroupScreen } from '../screens/NewGroupScreen'
+import { EnterCodeScreen } from '../screens/EnterCodeScreen'
+import { JoinScreen } from '../screens/JoinScreen'
+import { GroupScreen } from '../screens/GroupScreen'
+import { GroupRoundScreen } from '../screens/GroupRoundScreen'
+import { HeadToHeadScreen } from '../screens/HeadToHeadScreen'
+import { WhatIfScreen } from '../screens/WhatIfScreen'
+import { InviteScreen } from '../screens/InviteScreen'
+import { ManageGroupScreen } from '../screens/ManageGroupScreen'
+import { RenameGroupScreen } from '../screens/RenameGroupScreen'
 import { Tabs } from './Tabs'
 
 const { Navigator, Screen } = createNativeStackNavigator<StackParams>()
@@ -40,6 +52,58 @@ export function RootStack(): ReactNode {
         options={{ title: 'Sign in' }}
       />
       <Screen name="Rename" component={RenameScreen} />
+      <Screen
+        name="DeleteAccount"
+        component={DeleteAccountScreen}
+        options={{ title: 'Delete account' }}
+      />
+      <Screen name="Challenges" component={ChallengesScreen} />
+      <Screen
+        name="NewGroup"
+        component={NewGroupScreen}
+        options={{ title: 'Create a group' }}
+      />
+      <Screen
+        name="EnterCode"
+        component={EnterCodeScreen}
+        options={{ title: 'Join a group' }}
+      />
+      <Screen
+        name="Join"
+        component={JoinScreen}
+        options={{ title: 'Join a group' }}
+      />
+      <Screen name="Group" component={GroupScreen} />
+      <Screen
+        name="GroupRound"
+        component={GroupRoundScreen}
+        options={{ title: 'Round' }}
+      />
+      <Screen
+        name="HeadToHead"
+        component={HeadToHeadScreen}
+        options={{ title: 'Head to head' }}
+      />
+      <Screen
+        name="WhatIf"
+        component={WhatIfScreen}
+        options={{ title: 'What if' }}
+      />
+      <Screen
+        name="Invite"
+        component={InviteScreen}
+        options={{ title: 'Invite friends' }}
+      />
+      <Screen
+        name="ManageGroup"
+        component={ManageGroupScreen}
+        options={{ title: 'Manage group' }}
+      />
+      <Screen
+        name="RenameGroup"
+        component={RenameGroupScreen}
+        options={{ title: 'Rename group' }}
+      />
     </Navigator>
   )
 }

@@ -40,7 +40,7 @@ export const linking: LinkingOptions<StackParams> = {
       NewGroup: 'groups/new',
       EnterCode: 'join',
       Join: 'join/:code',
-      Group: 'groups/:groupId',
+      Group: { path: 'groups/:groupId', parse: { season: Number } },
       GroupRound: 'groups/:groupId/rounds/:roundId',
       HeadToHead: {
         path: 'groups/:groupId/versus/:userId',

@@ -18,9 +18,9 @@ type Query = Pick<
   UseQueryResult,
   'data' | 'error' | 'dataUpdatedAt' | 'isFetching'
 > & { refetch: () => unknown }
-type Queries = Record<string, Query>
+export type Queries = Record<string, Query>
 
-interface Props<Q extends Queries> {
+export interface LoadedProps<Q extends Queries> {
   queries: Q
   /** The title when nothing is cached and loading fails. */
   failure?: string
@@ -38,7 +38,7 @@ export function Loaded<Q extends Queries>({
   gone,
   bare,
   children,
-}: Props<Q>): ReactNode {
+}: LoadedProps<Q>): ReactNode {
   const all = Object.values(queries)
   const missing = all.filter(({ data }) => data === undefined)
   const error = missing.find((query) => query.error)?.error

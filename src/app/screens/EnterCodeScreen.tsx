@@ -1,0 +1,29 @@
+import { codeBodySchema } from '@core/schemas/groups'
+import type { ReactNode } from 'react'
+
+import { OneFieldForm } from '@/components/ui/OneFieldForm'
+import { Screen } from '@/components/ui/Screen'
+import { findInvite } from '@/hooks/useGroups'
+
+import type { ScreenProps } from '../navigation/types'
+
+export function EnterCodeScreen({
+  navigation,
+}: ScreenProps<'EnterCode'>): ReactNode {
+  return (
+    <Screen>
+      <OneFieldForm
+        label="Code or link"
+        hint="Type the 6 characters, or paste the whole invitation."
+        autoCapitalize="characters"
+        schema={codeBodySchema.shape.code}
+        action="Find group"
+        onSubmit={(text) =>
+          findInvite(text).then(({ code }) =>
+            navigation.replace('Join', { code }),
+          )
+        }
+      />
+    </Screen>
+  )
+}
