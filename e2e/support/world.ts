@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs'
 import type { Picks } from '@core/schemas/predictions'
 import { HOUR, SECOND } from '@core/time'
 
-import { createClient, signUp } from '../../server/src/demo/client'
 import {
   findRound,
   type Release,
@@ -11,7 +10,7 @@ import {
   withResult,
   zipRelease,
 } from '../../server/src/demo/release'
-import { startStage } from '../../server/src/demo/stage'
+import { createStage } from '../../server/src/demo/stage'
 import { openPage, type PageOptions } from './browser'
 import { defer } from './cleanup'
 
@@ -32,17 +31,8 @@ export async function startWorld({
 }: WorldOptions = {}) {
   if (!existsSync('dist/web/index.html'))
     throw new Error('Build the web app first: bun run build:web')
-  const stage = await startStage({
-    env: {
-      PORT: '0',
-      CLOCK_START: now,
-      RATE_LIMITS: 'off',
-      LOG_LEVEL: 'error',
-      ...env,
-    },
-  })
+  const stage = await createStage({ RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...env })
   defer(stage.close)
-  const guest = createClient(stage.url)
   let described: Release = []
 
   async function publish(next: Release | Uint8Array) {
@@ -50,29 +40,26 @@ export async function startWorld({
     described = Array.isArray(next) ? next : []
   }
 
-  function advanceTo(time: number) {
-    stage.setClock(Math.max(time, stage.server.clock.now()))
-  }
-
+  stage.setClock(now)
   await publish(release)
+  const url = await stage.listen(0)
   return {
     ...stage,
-    guest,
+    url,
     publish,
     /** The description last published, to make the next one from. */
     release: () => described,
-    player: (name: string) => signUp(stage.url, stage.provider, name),
     /** `path` is below /app, such as `/join/ABC234`. */
     open: (path = '/', options?: PageOptions) =>
-      openPage(`${stage.url}/app${path}`, options),
+      openPage(`${url}/app${path}`, options),
     /** Moves the clock just past the round's lock. */
     async lock(id: string) {
-      const { locksAt } = await guest.round({ params: { id } })
-      advanceTo(Date.parse(locksAt) + SECOND)
+      const { locksAt } = await stage.guest.round({ params: { id } })
+      stage.advanceTo(Date.parse(locksAt) + SECOND)
     },
     /** Moves the clock past the race and publishes its result, or corrects it. */
     async finish(id: string, result?: Picks) {
-      advanceTo(Date.parse(findRound(described, id).sessions.race) + 4 * HOUR)
+      stage.advanceTo(Date.parse(findRound(described, id).sessions.race) + 4 * HOUR)
       await publish(withResult(described, id, result))
     },
   }
