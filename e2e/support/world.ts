@@ -31,7 +31,11 @@ export async function startWorld({
 }: WorldOptions = {}) {
   if (!existsSync('dist/web/index.html'))
     throw new Error('Build the web app first: bun run build:web')
-  const stage = await createStage({ RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...env })
+  const stage = await createStage({
+    RATE_LIMITS: 'off',
+    LOG_LEVEL: 'error',
+    ...env,
+  })
   defer(stage.close)
   let described: Release = []
 
@@ -59,7 +63,9 @@ export async function startWorld({
     },
     /** Moves the clock past the race and publishes its result, or corrects it. */
     async finish(id: string, result?: Picks) {
-      stage.advanceTo(Date.parse(findRound(described, id).sessions.race) + 4 * HOUR)
+      stage.advanceTo(
+        Date.parse(findRound(described, id).sessions.race) + 4 * HOUR,
+      )
       await publish(withResult(described, id, result))
     },
   }
