@@ -113,7 +113,9 @@ export function Screen({
       )}
       {footer && (
         <View style={[styles.footer, { borderColor: theme.line }]}>
-          <View style={[page, { gap: space.sm, paddingBottom: bottom }]}>
+          <View
+            style={[styles.page, styles.actions, { paddingBottom: bottom }]}
+          >
             {footer}
           </View>
         </View>
@@ -133,5 +135,6 @@ const styles = StyleSheet.create({
   },
   head: { justifyContent: 'space-between', minHeight: size.touch },
   pinned: { gap: space.sm, paddingBottom: space.sm },
+  actions: { maxWidth: size.narrowPage, gap: space.sm },
   footer: { borderTopWidth: 1 },
 })

@@ -28,7 +28,7 @@ export function Segments<Value extends string>({
       }
       appearance={theme.scheme}
       backgroundColor={theme.line}
-      tintColor={theme.card}
+      tintColor={theme.raised}
       fontStyle={{ ...face, color: theme.muted }}
       activeFontStyle={{ ...face, color: theme.ink, fontWeight: 'normal' }}
       style={{ height: size.touch, borderRadius: radius.md }}
