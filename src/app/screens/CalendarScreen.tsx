@@ -12,7 +12,6 @@ export function CalendarScreen(): ReactNode {
   const shown = rounds.data ? [rounds] : []
   return (
     <Screen
-      wide
       title="Calendar"
       scrollRef={scroll}
       pinned={<Freshness queries={shown} place="banner" />}

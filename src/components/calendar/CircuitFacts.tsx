@@ -20,7 +20,12 @@ export function CircuitFacts({ circuit, season }: Props): ReactNode {
     <Section title={circuit.name}>
       <Card>
         <Row>
-          <Stat label="Length, km" value={lengthKm?.toFixed(3) ?? 'TBC'} />
+          <Row style={{ flex: 1.8 }}>
+            <Stat
+              label="Length"
+              value={lengthKm ? `${lengthKm.toFixed(3)} km` : 'TBC'}
+            />
+          </Row>
           <Stat label="Laps" value={String(laps ?? 'TBC')} />
           <Stat label="Turns" value={String(turns ?? 'TBC')} />
         </Row>

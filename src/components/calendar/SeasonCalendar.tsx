@@ -1,13 +1,11 @@
 import { upcomingSessions } from '@core/rounds'
 import type { Round } from '@core/schemas/season'
 import { type ReactNode, useEffect, useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Section } from '@/components/ui/Card'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { Row } from '@/components/ui/Layout'
 import { space } from '@/constants/scales'
-import { useIsTablet } from '@/hooks/useIsTablet'
 import { useServerNow } from '@/hooks/useServerNow'
 
 import { RoundCard } from './RoundCard'
@@ -21,7 +19,6 @@ interface Props {
 }
 
 export function SeasonCalendar({ rounds, scrollTo }: Props): ReactNode {
-  const isTablet = useIsTablet()
   const [next] = upcomingSessions(rounds, useServerNow())
   const list = useRef<View>(null)
   const nextCard = useRef<View>(null)
@@ -47,20 +44,18 @@ export function SeasonCalendar({ rounds, scrollTo }: Props): ReactNode {
       />
     )
   return (
-    <View ref={list} onLayout={revealNext} style={styles.list}>
+    <View ref={list} onLayout={revealNext} style={{ gap: space.lg }}>
       {[...byMonth(rounds)].map(([month, inMonth]) => (
         <Section key={month} title={month}>
-          <Row wrap gap="md" style={styles.grid}>
-            {inMonth.map((round) => (
-              <View
-                key={round.id}
-                ref={round === next?.round ? nextCard : undefined}
-                style={isTablet ? styles.half : styles.whole}
-              >
-                <RoundCard round={round} nextSessionId={next?.session.id} />
-              </View>
-            ))}
-          </Row>
+          {inMonth.map((round) => (
+            <View
+              key={round.id}
+              ref={round === next?.round ? nextCard : undefined}
+              collapsable={false}
+            >
+              <RoundCard round={round} nextSessionId={next?.session.id} />
+            </View>
+          ))}
         </Section>
       ))}
     </View>
@@ -79,10 +74,3 @@ function byMonth(rounds: Round[]): Map<string, Round[]> {
   }
   return months
 }
-
-const styles = StyleSheet.create({
-  list: { gap: space.lg },
-  grid: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  whole: { width: '100%' },
-  half: { width: '49%' },
-})

@@ -1,3 +1,4 @@
+import { colord } from 'colord'
 import type { ReactNode } from 'react'
 import { Platform, Switch, View } from 'react-native'
 
@@ -45,7 +46,10 @@ export function SwitchRow({
               {...webOnly}
               value={isOn}
               thumbColor={WHITE}
-              trackColor={{ true: accent, false: muted }}
+              trackColor={{
+                true: accent,
+                false: colord(muted).alpha(0.55).toHex(),
+              }}
             />
           </View>
         }
