@@ -1,0 +1,74 @@
+import { seasonOf } from '@core/rounds'
+import type { ReactNode } from 'react'
+
+import { AccountGate } from '@/components/account/AccountGate'
+import { ClosedRound } from '@/components/predict/ClosedRound'
+import { PicksEditor } from '@/components/predict/PicksEditor'
+import { SaveBar } from '@/components/predict/SaveBar'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Loaded } from '@/components/ui/Loaded'
+import { Screen } from '@/components/ui/Screen'
+import { useMe } from '@/hooks/useAccount'
+import {
+  useMyPredictions,
+  useMyRounds,
+  useSavePicks,
+} from '@/hooks/usePredictions'
+import { useDrivers, useRounds, useStatus } from '@/hooks/useSeason'
+
+import type { ScreenProps } from '../navigation/types'
+
+const noSuchRound = (
+  <EmptyState
+    icon="help"
+    title="No such round"
+    detail="Go back to Predict to see this season's rounds."
+  />
+)
+
+/** The player's own round in every phase: an editor until the lock, then read-only. */
+export function PredictEntryScreen({
+  route,
+}: ScreenProps<'PredictEntry'>): ReactNode {
+  const { roundId } = route.params
+  const status = useStatus()
+  const season = status.data?.seasons.find((year) => year === seasonOf(roundId))
+  const rounds = useRounds(season)
+  const drivers = useDrivers(season)
+  const predictions = useMyPredictions()
+  const save = useSavePicks(roundId)
+  const isPlayer = Boolean(useMe().data?.displayName)
+  const mine = useMyRounds(rounds.data ?? [], predictions.data ?? []).find(
+    ({ round }) => round.id === roundId,
+  )
+  // A save under way at the lock may still count, so wait for its answer.
+  const isEditable = mine?.phase === 'open' || save.isPending
+  const isReady = mine && isPlayer && drivers.data && predictions.data
+
+  return (
+    <Screen
+      wide={!isEditable}
+      footer={isReady && isEditable && <SaveBar mine={mine} save={save} />}
+    >
+      <AccountGate>
+        {mine ? (
+          <Loaded queries={{ predictions, rounds, drivers }}>
+            {({ drivers, predictions }) =>
+              isEditable ? (
+                <PicksEditor
+                  mine={mine}
+                  drivers={drivers}
+                  predictions={predictions}
+                />
+              ) : (
+                <ClosedRound mine={mine} drivers={drivers} />
+              )
+            }
+          </Loaded>
+        ) : (
+          <Loaded queries={{ rounds, status }}>{() => noSuchRound}</Loaded>
+        )}
+      </AccountGate>
+    </Screen>
+  )
+}

@@ -1,0 +1,56 @@
+import type { Round } from '@core/schemas/season'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+
+import { Button } from '@/components/ui/Button'
+import { Section } from '@/components/ui/Card'
+import { Columns } from '@/components/ui/Layout'
+import { Text } from '@/components/ui/Text'
+import { useMyRounds } from '@/hooks/usePredictions'
+import { agendaOf } from '@/lib/predict/myRounds'
+
+import { NextRoundCard } from './NextRoundCard'
+import { NoOpenRound } from './NoOpenRound'
+import { ScoringRules } from './ScoringRules'
+
+interface Props {
+  season: number
+  rounds: readonly Round[]
+  /** Signed in, but with no display name yet. */
+  needsName?: boolean
+}
+
+export function GuestHub({ season, rounds, needsName }: Props): ReactNode {
+  const { navigate } = useNavigation()
+  const { next, locked } = agendaOf(useMyRounds(rounds, []))
+  const signIn = (
+    <Button
+      label={needsName ? 'Choose a name to play' : 'Sign in to play'}
+      onPress={() => navigate('SignIn')}
+    />
+  )
+  return (
+    <Columns
+      first={
+        next ? (
+          <NextRoundCard mine={next}>
+            <Text tone="muted">
+              Call the podium and the pole, then see which of your friends knows
+              best.
+            </Text>
+            {signIn}
+          </NextRoundCard>
+        ) : (
+          <NoOpenRound season={season} awaitsResult={locked.length > 0}>
+            {signIn}
+          </NoOpenRound>
+        )
+      }
+      second={
+        <Section title="How scoring works">
+          <ScoringRules />
+        </Section>
+      }
+    />
+  )
+}

@@ -1,0 +1,50 @@
+import { plural } from '@core/wording'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+
+import { Icon } from '@/components/ui/Icon'
+import { Row } from '@/components/ui/Layout'
+import { ListRow } from '@/components/ui/ListRow'
+import { Text } from '@/components/ui/Text'
+import { formatDate } from '@/lib/format'
+import type { MyRound } from '@/lib/predict/myRounds'
+
+import { Flag } from './RoundHead'
+import { StateBadge, stateLook } from './StateBadge'
+
+function detailOf({ round, phase, saved }: MyRound): string {
+  if (phase === 'void') return 'Void · Cancelled'
+  if (phase === 'locked') return saved ? 'Awaiting the result' : 'No picks'
+  const scored = saved ? 'Scored' : 'Missed'
+  const note = phase === 'open' ? formatDate(round.raceDate) : scored
+  return `Round ${round.number} · ${note}`
+}
+
+/** A round in a list, with its points once it is over and its state until then. */
+export function RoundRow({ mine }: { mine: MyRound }): ReactNode {
+  const { navigate } = useNavigation()
+  const { round, state, draft, points, isOver } = mine
+  const detail = detailOf(mine)
+  const outcome = isOver ? plural(points, 'point') : stateLook(mine).label
+  return (
+    <ListRow
+      title={round.shortName}
+      detail={detail}
+      spoken={`${round.shortName}, ${detail}, ${outcome}`}
+      leading={<Flag round={round} />}
+      trailing={
+        <Row gap="xs">
+          {isOver ? (
+            <Text variant="number" tone={points > 0 ? 'ink' : 'muted'}>
+              {points} pts
+            </Text>
+          ) : (
+            (state !== 'open' || draft) && <StateBadge mine={mine} />
+          )}
+          <Icon name="chevron-forward" size={16} />
+        </Row>
+      }
+      onPress={() => navigate('PredictEntry', { roundId: round.id })}
+    />
+  )
+}
