@@ -46,14 +46,14 @@ export function useUserId(): string | undefined {
 export function usePlayerQuery<T>(
   key: QueryKey,
   load: () => Promise<T>,
-  polling?: Pick<UseQueryOptions<T>, 'refetchInterval'>,
+  options?: Pick<UseQueryOptions<T>, 'refetchInterval' | 'placeholderData'>,
 ): UseQueryResult<T> {
   const userId = useUserId()
   return useScreenQuery({
     queryKey: [...playerKey(userId), ...key],
     queryFn: userId ? load : skipToken,
     staleTime: SECOND,
-    ...polling,
+    ...options,
   })
 }
 

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react'
 import { font } from '@/constants/scales'
 import type { StackParams } from '@/lib/routes'
 
+import { LeaderboardScreen } from '../screens/LeaderboardScreen'
+import { PredictEntryScreen } from '../screens/PredictEntryScreen'
 import { RaceOverviewScreen } from '../screens/RaceOverviewScreen'
 import { RenameScreen } from '../screens/RenameScreen'
 import { SignInScreen } from '../screens/SignInScreen'
@@ -34,6 +36,12 @@ export function RootStack(): ReactNode {
       }}
     >
       <Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+      <Screen
+        name="PredictEntry"
+        component={PredictEntryScreen}
+        options={{ title: 'My picks' }}
+      />
+      <Screen name="Leaderboard" component={LeaderboardScreen} />
       <Screen
         name="StandingDetail"
         component={StandingDetailScreen}
