@@ -37,6 +37,7 @@ export function readCsv<Schema extends z.ZodObject>(
   try {
     parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes), {
       record_delimiter: ['\r\n', '\n', '\r'],
+      trim: true,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
       max_record_size: 10_000,
@@ -60,6 +61,8 @@ function locateColumns(
       throw new Error(`the column ${field} appears twice`)
     if (index >= 0) return [[field, index] as [string, number]]
     if (type.safeParse(undefined).success) return []
-    throw new Error(`the column ${field} is missing from the first line`)
+    throw new Error(
+      `the column ${field} is missing from the comma-separated header on line 1`,
+    )
   })
 }

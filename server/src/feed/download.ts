@@ -62,7 +62,8 @@ export async function download(
     // fetch says only "fetch failed", and keeps the reason in `cause`.
     const { cause = error } = error as Error
     const { message, code } = cause as NodeJS.ErrnoException
-    throw new FeedError(`The feed could not be read: ${message || code}`)
+    const reason = `${message || code}`.replace(/https?:\/\/\S+/gi, 'FEED_URL')
+    throw new FeedError(`The feed could not be read: ${reason}`)
   }
 }
 

@@ -1,22 +1,20 @@
 import { podiumSlots } from '@core/schemas/predictions'
 
+import { checkAgreement } from './agreement'
 import { circuitReader } from './circuits'
 import { groupBy, only } from './collections'
 import {
-  FeedError,
   type FeedRound,
   type FeedSeason,
   type FeedSeat,
-  FIRST_SEASON,
   type Release,
 } from './model'
 import { tableOf } from './standings'
 import {
-  fileName,
   isPlayable,
   raceKey,
   readTables,
-  refuseRepeats,
+  roundId,
   type Row,
   type Tables,
 } from './tables'
@@ -25,13 +23,11 @@ import { weekendOf } from './weekend'
 type Race = Row<'races'>
 type Finisher = Row<'races-race-results'>
 
-const roundId = (race: Race) => `${race.year}-${race.grandPrixId}`
-
 /** An F1DB release zip in, our season model out. It takes seconds: the server calls it in a worker. */
 export function readRelease(zip: Uint8Array): Release {
   const tables = readTables(zip)
   const races = tables.races.filter(isPlayable)
-  checkRows(tables, races)
+  checkAgreement(tables)
 
   const finishers = groupBy(
     tables.results.toSorted(
@@ -50,12 +46,14 @@ export function readRelease(zip: Uint8Array): Release {
     const season = seasonOf(tables, year, calendar, run.flat())
     seasons.push(season)
 
-    const latest = run.at(-1) ?? season.seats
-    // Too few for a podium means that the line-up is yet to be entered.
-    if (latest.length >= podiumSlots.length) grid = driverIds(latest)
+    // Less than half a grid is a line-up or a classification still being entered.
+    for (const lineUp of [season.seats, ...run])
+      if (lineUp.length >= Math.max(podiumSlots.length, grid.length / 2))
+        grid = driverIds(lineUp)
 
     for (const race of calendar) {
       const rows = finishersOf(race)
+      const result = finalResult(rows)
       const grandPrix = tables.grandPrix(race.grandPrixId)
       const country = tables.country(tables.circuit(race.circuitId).countryId)
       rounds.push({
@@ -71,8 +69,8 @@ export function readRelease(zip: Uint8Array): Release {
           ...weekendOf(race),
           circuit: circuitOf(race),
         },
-        entryIds: rows.length > 0 ? driverIds(rows) : grid,
-        result: finalResult(rows),
+        entryIds: result ? driverIds(rows) : grid,
+        result,
       })
     }
   }
@@ -93,40 +91,6 @@ export function readRelease(zip: Uint8Array): Release {
 
 const driverIds = (rows: { driverId: string }[]) =>
   rows.map((row) => row.driverId).sort()
-
-function checkRows(tables: Tables, races: Race[]): void {
-  if (races.length === 0)
-    throw new FeedError(
-      `${fileName('races')} has no race from ${FIRST_SEASON} on`,
-    )
-  refuseRepeats('races', races.map(raceKey))
-  refuseRepeats('races', races.map(roundId))
-  const misdated = races.find(({ date, year }) => !date.startsWith(`${year}`))
-  if (misdated)
-    throw new FeedError(
-      `${fileName('races')} dates ${roundId(misdated)} ${misdated.date}`,
-    )
-
-  const calendar = new Set(races.map(raceKey))
-  for (const [table, rows] of [
-    ['races-race-results', tables.results.filter(isPlayable)],
-    ['races-driver-standings', tables.driverStandings],
-    ['races-constructor-standings', tables.teamStandings],
-  ] as const) {
-    const stray = rows.find((row) => !calendar.has(raceKey(row)))
-    if (stray)
-      throw new FeedError(
-        `${fileName(table)} has ${raceKey(stray)}, which is not in the calendar`,
-      )
-    refuseRepeats(
-      table,
-      rows.map(
-        (row) =>
-          `${'driverId' in row ? tables.driver(row.driverId).id : row.constructorId} in ${raceKey(row)}`,
-      ),
-    )
-  }
-}
 
 /** Final with three podium places and one pole. */
 function finalResult(rows: Finisher[]): FeedRound['result'] {

@@ -15,8 +15,8 @@ const orBlank = <Cell extends z.ZodType<unknown, string>>(cell: Cell) =>
 
 const id = matching(/^[a-z0-9][a-z0-9-]{0,99}$/, 'an id such as red-bull')
 const text = matching(/^\P{Cc}{1,200}$/u, 'a line of text').normalize()
-const year = matching(/^(19|20)\d\d$/, 'a year').transform(Number)
-const count = matching(/^\d{1,9}$/, 'a whole number').transform(Number)
+const year = matching(/^(19|20)\d\d(\.0+)?$/, 'a year').transform(Number)
+const count = matching(/^\d{1,9}(\.0+)?$/, 'a whole number').transform(Number)
 const decimal = matching(/^-?\d{1,6}(\.\d+)?$/, 'a number such as 12.5')
 const amount = decimal.transform(Number)
 const flag = z.stringbool({ error: 'must be true or false' })
@@ -40,6 +40,7 @@ const standing = {
 const schemas = {
   races: z.object({
     ...ofRace,
+    id: count,
     date,
     time: orBlank(time),
     grandPrixId: id,
@@ -66,6 +67,7 @@ const schemas = {
   }),
   'races-race-results': z.object({
     ...ofRace,
+    raceId: count,
     positionDisplayOrder: count,
     positionNumber: orBlank(count),
     driverNumber: orBlank(count),
@@ -133,6 +135,9 @@ export const fileName = (table: TableName): string => `f1db-${table}.csv`
 /** Race ids and round numbers shift between releases, so this holds within one only. */
 export const raceKey = (row: { year: number; round: number }): string =>
   `round ${row.round} of ${row.year}`
+
+export const roundId = (race: Row<'races'>): string =>
+  `${race.year}-${race.grandPrixId}`
 
 export const isPlayable = (row: { year: number }): boolean =>
   row.year >= FIRST_SEASON
