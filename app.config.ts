@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './src/assets/notification-icon.png' }],
     'expo-secure-store',
     'expo-web-browser',
+    './plugins/withWidgets.ts',
   ],
 }
 

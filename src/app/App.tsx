@@ -1,9 +1,5 @@
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold'
 import { useIsRestoring } from '@tanstack/react-query'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
-import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -12,8 +8,11 @@ import { useStore } from 'zustand'
 
 import { DemoBar } from '@/components/demo/DemoBar'
 import { ConfirmDialog, Toast } from '@/components/ui/Prompts'
+import { useFontsSettled } from '@/hooks/useFontsSettled'
+import { usePurchaseRecheck } from '@/hooks/usePremium'
 import { useStatusPolling } from '@/hooks/useSeason'
 import { ThemeContext, useChosenTheme } from '@/hooks/useTheme'
+import { useWidgetUpkeep } from '@/hooks/useWidgets'
 import { sessionState } from '@/lib/auth/session'
 import { followDeviceSignals } from '@/lib/cache/deviceSignals'
 import { persistence } from '@/lib/cache/persistence'
@@ -47,19 +46,17 @@ export function App(): ReactNode {
 
 /** Waits for what is on the device, so that the first frame is the real one. */
 function WhenRestored({ children }: { children: ReactNode }): ReactNode {
-  const [hasFonts, fontError] = useFonts({
-    Inter_500Medium,
-    Inter_700Bold,
-    Inter_800ExtraBold,
-  })
+  const hasFonts = useFontsSettled()
   const hasSession = useStore(sessionState, ({ loaded }) => loaded)
   const hasCache = !useIsRestoring()
-  return (hasFonts || fontError) && hasSession && hasCache ? children : null
+  return hasFonts && hasSession && hasCache ? children : null
 }
 
 function Running(): ReactNode {
   useStatusPolling()
   useNotificationUpkeep()
+  useWidgetUpkeep()
+  usePurchaseRecheck()
   return (
     <>
       <DemoBar>

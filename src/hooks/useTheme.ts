@@ -1,7 +1,7 @@
 import { createContext, use, useMemo } from 'react'
 import { useColorScheme } from 'react-native'
 
-import { accents } from '@/constants/palette'
+import { accents, type Scheme } from '@/constants/palette'
 import { allowedAccent } from '@/lib/accents'
 import { buildTheme, type Theme } from '@/lib/theme'
 import { useAppearance } from '@/stores/appearance'
@@ -13,9 +13,13 @@ export function useTheme(): Theme {
   return use(ThemeContext)
 }
 
+export function useSystemScheme(): Scheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light'
+}
+
 /** The theme that the settings and the system ask for. The root provides it. */
 export function useChosenTheme(): Theme {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const system = useSystemScheme()
   const { scheme, accentHex } = useAppearance()
   const chosen = scheme === 'system' ? system : scheme
   const accent = allowedAccent(accentHex, useIsPremium())

@@ -1,3 +1,4 @@
+import type { Session } from '@core/schemas/season'
 import { DAY, HOUR, MINUTE, SECOND } from '@core/time'
 
 /** "Sat 7 Mar, 05:00", in the device's zone and conventions. */
@@ -19,6 +20,20 @@ export function formatDate(date: string): string {
     month: 'short',
     timeZone: 'UTC',
   })
+}
+
+/** "Sat 05:00", where the weekend is known. */
+export function formatWeekdayTime(moment: string): string {
+  return new Date(moment).toLocaleString(undefined, {
+    weekday: 'short',
+    hour: 'numeric',
+    minute: '2-digit',
+  })
+}
+
+export function formatStart({ startsAt, date }: Session): string {
+  if (startsAt) return formatMoment(startsAt)
+  return date ? `${formatDate(date)}, TBC` : 'TBC'
 }
 
 /** The two largest units: "2d 5h", "5h 12m" or "12m 30s". */

@@ -33,6 +33,7 @@ export type StackParams = {
   ManageGroup: { groupId: string }
   RenameGroup: { groupId: string }
 
+  WidgetEditor: { kind: string; styleId?: string; size?: string }
   Premium: undefined
 }
 

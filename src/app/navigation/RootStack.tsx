@@ -6,6 +6,7 @@ import type { StackParams } from '@/lib/routes'
 
 import { LeaderboardScreen } from '../screens/LeaderboardScreen'
 import { PredictEntryScreen } from '../screens/PredictEntryScreen'
+import { PremiumScreen } from '../screens/PremiumScreen'
 import { RaceOverviewScreen } from '../screens/RaceOverviewScreen'
 import { RenameScreen } from '../screens/RenameScreen'
 import { SignInScreen } from '../screens/SignInScreen'
@@ -22,6 +23,7 @@ import { WhatIfScreen } from '../screens/WhatIfScreen'
 import { InviteScreen } from '../screens/InviteScreen'
 import { ManageGroupScreen } from '../screens/ManageGroupScreen'
 import { RenameGroupScreen } from '../screens/RenameGroupScreen'
+import { WidgetEditorScreen } from '../screens/WidgetEditorScreen'
 import { Tabs } from './Tabs'
 
 const { Navigator, Screen } = createNativeStackNavigator<StackParams>()
@@ -112,6 +114,12 @@ export function RootStack(): ReactNode {
         component={RenameGroupScreen}
         options={{ title: 'Rename group' }}
       />
+      <Screen
+        name="WidgetEditor"
+        component={WidgetEditorScreen}
+        options={{ title: 'Widget style' }}
+      />
+      <Screen name="Premium" component={PremiumScreen} />
     </Navigator>
   )
 }

@@ -51,6 +51,7 @@ export const linking: LinkingOptions<StackParams> = {
       ManageGroup: 'groups/:groupId/manage',
       RenameGroup: 'groups/:groupId/name',
 
+      WidgetEditor: 'widgets/:kind',
       Premium: 'premium',
     },
   },

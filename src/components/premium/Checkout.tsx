@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react'
+
+import { Button } from '@/components/ui/Button'
+import { Failure, Notice } from '@/components/ui/Notice'
+import { Text } from '@/components/ui/Text'
+import { type Outcome, useCheckout, usePrice } from '@/hooks/usePremium'
+import { billing } from '@/lib/billing'
+import { useIsPremium } from '@/stores/premium'
+import { toast } from '@/stores/prompts'
+
+import { SandboxSheet } from './SandboxSheet'
+
+const refusals: Partial<Record<Outcome, string>> = {
+  none: 'That account has no purchase to restore',
+  inactive: 'That purchase is no longer active. Your styles are kept.',
+}
+
+/** Buy and Restore, and how they went. */
+export function Checkout({
+  onUnlocked,
+}: {
+  onUnlocked: () => void
+}): ReactNode {
+  const premium = useIsPremium()
+  const price = usePrice()
+  const { mutate, data, error, isPending, variables } = useCheckout()
+  const refusal = data && refusals[data]
+
+  function start(action: 'buy' | 'restore'): void {
+    mutate(action, {
+      onSuccess(outcome) {
+        if (outcome !== 'active') return
+        toast(action === 'buy' ? 'Premium unlocked' : 'Premium restored')
+        onUnlocked()
+      },
+    })
+  }
+
+  return (
+    <>
+      <Failure error={error ?? price.error} />
+      {refusal && <Notice tone="near" title={refusal} />}
+      {!premium && (
+        <Button
+          label={price.data ? `Buy for ${price.data}` : 'Buy'}
+          disabled={isPending || !price.data}
+          busy={isPending && variables === 'buy'}
+          onPress={() => start('buy')}
+        />
+      )}
+      <Button
+        label="Restore purchase"
+        look={premium ? 'secondary' : 'quiet'}
+        disabled={isPending}
+        busy={isPending && variables === 'restore'}
+        onPress={() => start('restore')}
+      />
+      {billing.isSandbox && (
+        <Text variant="caption" tone="muted" align="center">
+          Sandbox store: nothing is charged.
+        </Text>
+      )}
+      <SandboxSheet />
+    </>
+  )
+}

@@ -1,0 +1,14 @@
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold'
+import { useFonts } from 'expo-font'
+
+/** Loads the typeface. True once it has loaded, or has failed and the system's stands in. */
+export function useFontsSettled(): boolean {
+  const [hasLoaded, error] = useFonts({
+    Inter_500Medium,
+    Inter_700Bold,
+    Inter_800ExtraBold,
+  })
+  return hasLoaded || error !== null
+}

@@ -1,0 +1,49 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useEffect } from 'react'
+
+import { clockDrift } from '@/lib/api/serverClock'
+import { restored } from '@/lib/deviceStorage'
+import { oneAtATime } from '@/lib/oneAtATime'
+import { homeScreen } from '@/lib/widgets/homeScreen'
+import { loadSnapshot } from '@/lib/widgets/snapshot'
+import { useReceipt } from '@/stores/premium'
+import { readWidgetState, useSnapshot, useWidgetStyles } from '@/stores/widgets'
+
+import { useScreenQuery } from './useScreenQuery'
+import { SEASON_STALE_TIME } from './useSeason'
+
+const redraw = oneAtATime(async () => homeScreen.show(await readWidgetState()))
+
+/** Loads the snapshot, and redraws even if that fails, so that the timeline moves on. */
+export const refreshSnapshot: () => Promise<void> = oneAtATime(() =>
+  loadSnapshot(async (parts) => {
+    await restored(useSnapshot)
+    await useSnapshot.setState(parts)
+    await redraw()
+  }),
+)
+
+// As a query it reruns when the app returns, reconnects, or sees the season's version move.
+const snapshotQuery = {
+  queryKey: ['widgetSnapshot'],
+  queryFn: () => refreshSnapshot().then(() => true),
+  staleTime: SEASON_STALE_TIME,
+}
+
+/** How the last load of the snapshot went. */
+export function useSnapshotLoad(): UseQueryResult<boolean> {
+  return useScreenQuery(snapshotQuery)
+}
+
+/** Mounted once: keeps the placed widgets in step with the data, the styles and Premium. */
+export function useWidgetUpkeep(): void {
+  useQuery(snapshotQuery)
+  useEffect(() => {
+    const update = (): void => void redraw().catch(console.warn)
+    update()
+    const stops = [useWidgetStyles, useReceipt, clockDrift].map((store) =>
+      store.subscribe(update),
+    )
+    return () => stops.forEach((stop) => stop())
+  }, [])
+}

@@ -1,0 +1,4 @@
+import { sandboxBilling } from './sandbox'
+import type { Billing } from './types'
+
+export const billing: Billing = sandboxBilling
