@@ -49,7 +49,7 @@ export function createGroupReader(db: Db): GroupReader {
     { key, version }: Stamp,
     caller: Caller,
   ): Promise<Roster | undefined> {
-    const roster = await heldRoster(`${key} ${version}`, () =>
+    const roster = await heldRoster(`${key} ${version} ${caller.gameVersion}`, () =>
       queries.rosterOf(key),
     )
     const isMember = roster?.members.some((member) => member.key === caller.key)

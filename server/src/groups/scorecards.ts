@@ -32,7 +32,8 @@ export function countedRounds(
   firstRoundId: Group['firstRoundId'],
 ): { scored: ScoredRound[]; range: RoundRange } {
   const calendar = calendarOf(catalog, season)
-  const first = calendar.findIndex(({ id }) => id === firstRoundId)
+  const firstRound = firstRoundId ? catalog.round(firstRoundId) : undefined
+  const first = calendar.findIndex(({ key }) => key === firstRound?.key)
   const scored = calendar.filter(isScored)
   const from = calendar.slice(0, Math.max(first, 0)).filter(isScored).length
   return { scored, range: { from, to: scored.length } }
