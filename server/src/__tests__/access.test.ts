@@ -149,7 +149,11 @@ describeOnBothDatabases('who may call what', (database) => {
     expect(routes.length).toBeGreaterThan(2)
     for (const path of routes)
       for (const method of Object.keys(paths[path]))
-        for (const caller of [game.guest, player, game.client('x'.repeat(36))]) {
+        for (const caller of [
+          game.guest,
+          player,
+          game.client('x'.repeat(36)),
+        ]) {
           const url = path.replace(/\{\w+\}/g, AUSTRALIA)
           const { status } = await caller.send(method.toUpperCase(), url)
           expect(status, `${method} ${path}`).toBe(401)

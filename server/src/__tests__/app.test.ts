@@ -30,13 +30,19 @@ describeOnBothDatabases('the server', (database) => {
 
   it("has no operator's routes without ADMIN_TOKEN", async () => {
     const { operator } = await startServer(database.db, { ADMIN_TOKEN: '' })
-    expect(await outcome(operator.post('/admin/feed/sync'))).toBe('404 not_found')
+    expect(await outcome(operator.post('/admin/feed/sync'))).toBe(
+      '404 not_found',
+    )
   })
 
   it('has no route to set the real clock', async () => {
     const { db, settings, clock } = await startServer(database.db)
     const quiet = { ...settings, logLevel: 'silent' as const }
-    const { app } = await buildServer({ db, settings: quiet, clock: createClock() })
+    const { app } = await buildServer({
+      db,
+      settings: quiet,
+      clock: createClock(),
+    })
     const { statusCode } = await app.inject({
       method: 'PUT',
       url: '/admin/clock',

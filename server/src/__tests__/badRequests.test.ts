@@ -44,7 +44,9 @@ describeOnBothDatabases('bad requests', (database) => {
         path,
         fields:
           requestBody &&
-          Object.keys(requestBody.content['application/json'].schema.properties),
+          Object.keys(
+            requestBody.content['application/json'].schema.properties,
+          ),
         queries: (parameters ?? [])
           .filter((parameter) => parameter.in === 'query')
           .map(({ name }) => name),
@@ -62,7 +64,7 @@ describeOnBothDatabases('bad requests', (database) => {
       headers: { authorization: `Bearer ${token}`, 'content-type': type },
     })
     expect(reply.headers['x-server-time']).toBeDefined()
-    return { status: reply.statusCode, ...(reply.body && reply.json()) }
+    return { ...(reply.body && reply.json()), status: reply.statusCode }
   }
 
   it('never get a 500, on any route', async () => {
@@ -89,7 +91,9 @@ describeOnBothDatabases('bad requests', (database) => {
               }),
               fc
                 .constantFrom(...TEXTS)
-                .map((text) => Object.fromEntries(fields.map((f) => [f, text]))),
+                .map((text) =>
+                  Object.fromEntries(fields.map((f) => [f, text])),
+                ),
             )
           : fc.constant(undefined),
       })

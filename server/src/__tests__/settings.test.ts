@@ -15,7 +15,11 @@ it('defaults to loopback, the real clock, limits on, no proxy and no operator', 
 })
 
 it('takes settings as people type them', () => {
-  const typed = { PORT: ' 80 ', RATE_LIMITS: 'OFF', TRUST_PROXY: '::1, 10.0.0.0/8' }
+  const typed = {
+    PORT: ' 80 ',
+    RATE_LIMITS: 'OFF',
+    TRUST_PROXY: '::1, 10.0.0.0/8',
+  }
   expect(readSettings({ ...REQUIRED, ...typed })).toMatchObject({
     port: 80,
     rateLimits: false,

@@ -36,12 +36,13 @@ export async function setDisplayName(
   try {
     await db.transaction(async (tx) => {
       const player = await lockPlayer(tx, playerKey)
+      // First, since a new name blocks anyone who holds a group and refers to the player.
+      await touchGroupsOf(tx, playerKey)
       await tx
         .update(players)
         .set({ displayName, nameKey: nameKey(displayName) })
         .where(eq(players.key, playerKey))
       if (player.displayName === null) await changeRoster(tx, playerKey)
-      else await touchGroupsOf(tx, playerKey)
     })
   } catch (error) {
     if (violates(error, 'players_name_key_unique'))

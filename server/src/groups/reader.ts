@@ -15,7 +15,9 @@ import {
   seasonTotal,
 } from './scorecards'
 
-const HELD_GROUPS = 500
+/** Memory is counted in members, of about 1 kB each. */
+const HELD_MEMBERS = 30_000
+const GROUP_OVERHEAD = 3
 
 export interface GroupReader {
   readPicks: ReadPicks
@@ -42,15 +44,16 @@ export interface GroupReader {
 export function createGroupReader(db: Db): GroupReader {
   const queries = createRosterQueries(db)
   const readPicks = createReadPicks(db)
-  const heldRoster = createMemo<Roster | undefined>()
-  const heldSeason = createMemo<GroupSeason>()
+  const heldRoster = createMemo<Roster>(({ members }) => members.length)
+  const heldSeason = createMemo<GroupSeason>(({ totals }) => totals.length)
 
   async function rosterFor(
     { key, version }: Stamp,
     caller: Caller,
   ): Promise<Roster | undefined> {
-    const roster = await heldRoster(`${key} ${version} ${caller.gameVersion}`, () =>
-      queries.rosterOf(key),
+    const roster = await heldRoster(
+      `${key} ${version} ${caller.gameVersion}`,
+      () => queries.rosterOf(key),
     )
     const isMember = roster?.members.some((member) => member.key === caller.key)
     return isMember ? roster : undefined
@@ -98,19 +101,20 @@ export function createGroupReader(db: Db): GroupReader {
   return reader
 }
 
-/** Holds the promise, so that members who open a group together share one read. */
-function createMemo<Value>(): (
+/** Members who open a group together share one read. */
+function createMemo<Value extends object>(
+  membersOf: (value: Value) => number,
+): <Loaded extends Value | undefined>(
   key: string,
-  load: () => Promise<Value>,
-) => Promise<Value> {
-  const held = new LRUCache<string, Promise<Value>>({ max: HELD_GROUPS })
-  return (key, load) => {
-    let value = held.get(key)
-    if (!value) {
-      value = load()
-      held.set(key, value)
-      value.catch(() => held.delete(key))
-    }
-    return value
-  }
+  load: () => Promise<Loaded>,
+) => Promise<Loaded> {
+  const held = new LRUCache<string, Value, () => Promise<Value | undefined>>({
+    maxSize: HELD_MEMBERS,
+    sizeCalculation: (value) => membersOf(value) + GROUP_OVERHEAD,
+    fetchMethod: (_key, _stale, { context: load }) => load(),
+    // A read that is pushed out while under way still has callers waiting.
+    ignoreFetchAbort: true,
+  })
+  return (key, load) =>
+    held.fetch(key, { context: load }) as ReturnType<typeof load>
 }

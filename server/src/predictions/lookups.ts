@@ -3,18 +3,19 @@ import type { RaceResult } from '@core/schemas/season'
 
 import { ApiError } from '../http/errors'
 import type { Catalog, CatalogRound, DriverKeys } from '../season/catalog'
+import { seasonOf } from '../season/routes'
 
 export type ScoredRound = CatalogRound & { result: RaceResult }
 
-/** The season that a request names, or else the current one. */
+/** The season that a request names, or else the current one. Null until a release has loaded, since groups work without one. */
 export function seasonAsked(
   catalog: Catalog,
   season: number | undefined,
   now: number,
 ): number | null {
-  if (season === undefined) return catalog.currentSeason(now)
-  if (catalog.seasons.includes(season)) return season
-  throw new ApiError('not_found', `There is no game for ${season}`)
+  return season === undefined
+    ? catalog.currentSeason(now)
+    : seasonOf(catalog, now, season)
 }
 
 export function unknownRound(): ApiError {

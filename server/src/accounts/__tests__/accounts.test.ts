@@ -1,9 +1,24 @@
 import { DAY } from '@core/time'
-import { decodeJwt, decodeProtectedHeader, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose'
+import {
+  decodeJwt,
+  decodeProtectedHeader,
+  generateKeyPair,
+  SignJWT,
+  UnsecuredJWT,
+} from 'jose'
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest'
 
 import { describeOnBothDatabases } from '../../__tests__/support/databases'
-import { AUSTRALIA, formGroup, type Game, ok, outcome, save, startGame, tally } from '../../__tests__/support/game'
+import {
+  AUSTRALIA,
+  formGroup,
+  type Game,
+  ok,
+  outcome,
+  save,
+  startGame,
+  tally,
+} from '../../__tests__/support/game'
 import { startServer } from '../../__tests__/support/server'
 import { sessions } from '../../db/schema/accounts'
 import { predictions } from '../../db/schema/predictions'
@@ -57,18 +72,26 @@ describeOnBothDatabases('accounts', (database) => {
     const sign = (alg: string, key, keyId = kid) =>
       new SignJWT(claims).setProtectedHeader({ alg, kid: keyId }).sign(key)
     const { privateKey } = await generateKeyPair('RS256')
-    const issued = (changes: object) => provider.idToken('mallory', { ...changes })
+    const issued = (changes: object) =>
+      provider.idToken('mallory', { ...changes })
 
     const tokens = {
       forged: await sign('RS256', privateKey),
       unknownKey: await sign('RS256', privateKey, 'another'),
       sharedSecret: await sign('HS256', new Uint8Array(32)),
       unsigned: new UnsecuredJWT(claims).encode(),
-      altered: [header, (await provider.idToken('ada')).split('.')[1], signature].join('.'),
+      altered: [
+        header,
+        (await provider.idToken('ada')).split('.')[1],
+        signature,
+      ].join('.'),
       expired: await issued({ exp: Math.floor(Date.now() / 1000) - 1 }),
       endless: await issued({ exp: undefined }),
       wrongAudience: await issued({ aud: 'another-app' }),
-      forAnotherParty: await issued({ aud: [provider.clientId, 'b'], azp: 'b' }),
+      forAnotherParty: await issued({
+        aud: [provider.clientId, 'b'],
+        azp: 'b',
+      }),
       wrongIssuer: await issued({ iss: 'https://id.example' }),
       noSubject: await issued({ sub: undefined }),
       unusableSubject: await issued({ sub: 'a\0b' }),
@@ -86,8 +109,12 @@ describeOnBothDatabases('accounts', (database) => {
       OIDC_CLIENT_ID: provider.clientId,
     })
     const body = { token: await provider.idToken('patient') }
-    const fetch = vi.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new Error('down'))
-    expect(await outcome(guest.post('/auth/signin', body))).toBe('503 unavailable')
+    const fetch = vi
+      .spyOn(globalThis, 'fetch')
+      .mockRejectedValueOnce(new Error('down'))
+    expect(await outcome(guest.post('/auth/signin', body))).toBe(
+      '503 unavailable',
+    )
     fetch.mockRestore()
     expect(await outcome(guest.post('/auth/signin', body))).toBe('200')
   })
@@ -101,7 +128,8 @@ describeOnBothDatabases('accounts', (database) => {
 
     const logs = game.logs.join('')
     expect(logs).toContain('"route":"/auth/signin"')
-    const kept = logs + JSON.stringify(await database.db.select().from(sessions))
+    const kept =
+      logs + JSON.stringify(await database.db.select().from(sessions))
     for (const secret of [token, idToken, game.settings.adminToken, 'SECRET'])
       expect(kept).not.toContain(secret)
   })
@@ -126,7 +154,9 @@ describeOnBothDatabases('accounts', (database) => {
     const players = await game.newPlayers(4)
     const names = ['Straße', 'STRASSE', ' strasse ', 'Ｓｔｒａｓｓｅ']
     const outcomes = await Promise.all(
-      players.map((p, i) => outcome(p.put('/me/name', { displayName: names[i] }))),
+      players.map((p, i) =>
+        outcome(p.put('/me/name', { displayName: names[i] })),
+      ),
     )
     expect(tally(outcomes)).toEqual({ 200: 1, '409 name_taken': 3 })
     const holder = players[outcomes.indexOf('200')]
@@ -176,6 +206,8 @@ describeOnBothDatabases('accounts', (database) => {
     const displayName = await resetDisplayName(database.db, ' rude NAME')
     expect(displayName).toMatch(/^Player \w{12}$/)
     expect((await ok(rude.get(url))).rows).toMatchObject([{ displayName }])
-    expect((await ok(rude.get('/leaderboard'))).me).toMatchObject({ displayName })
+    expect((await ok(rude.get('/leaderboard'))).me).toMatchObject({
+      displayName,
+    })
   })
 })

@@ -16,7 +16,9 @@ it('runs calls together, and never adds one to a run that has begun', async () =
 
 it('fails the calls of a failed run, and goes on', async () => {
   const echo = batched(
-    vi.fn(async (inputs: string[]) => inputs).mockRejectedValueOnce(new Error('down')),
+    vi
+      .fn(async (inputs: string[]) => inputs)
+      .mockRejectedValueOnce(new Error('down')),
   )
   await expect(echo('first')).rejects.toThrow('down')
   expect(await echo('second')).toBe('second')

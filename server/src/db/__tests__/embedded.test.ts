@@ -27,6 +27,8 @@ it('syncs the log to disk before a commit returns, and keeps it over a restart',
   await first.close()
 
   const second = await openDatabase({ dataDir })
-  expect(await second.db.select().from(gameState)).toMatchObject([{ version: 41 }])
+  expect(await second.db.select().from(gameState)).toMatchObject([
+    { version: 41 },
+  ])
   await second.close()
 })

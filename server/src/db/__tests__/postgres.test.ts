@@ -1,7 +1,10 @@
 import { sql } from 'drizzle-orm'
 import { describe, expect, it, onTestFinished } from 'vitest'
 
-import { createPostgresDatabase, postgresUrl } from '../../__tests__/support/databases'
+import {
+  createPostgresDatabase,
+  postgresUrl,
+} from '../../__tests__/support/databases'
 import { isOutage } from '../errors'
 import { openDatabase } from '../open'
 import { gameState } from '../schema/season'
@@ -29,7 +32,9 @@ describe.skipIf(!postgresUrl)('PostgreSQL (needs TEST_DATABASE_URL)', () => {
     const hangUp = sql`select pg_terminate_backend(pg_backend_pid())`
     for (let loss = 0; loss < 12; loss++) {
       await expect(db.execute(hangUp)).rejects.toSatisfy(isOutage)
-      await expect(db.transaction((tx) => tx.execute(hangUp))).rejects.toSatisfy(isOutage)
+      await expect(
+        db.transaction((tx) => tx.execute(hangUp)),
+      ).rejects.toSatisfy(isOutage)
     }
     expect(await db.transaction((tx) => tx.$count(gameState))).toBe(1)
     await expect(db.execute(sql`select 1 / 0`)).rejects.not.toSatisfy(isOutage)

@@ -1,10 +1,16 @@
 import { MINUTE } from '@core/time'
 import { expect, it } from 'vitest'
 
-import { describeOnBothDatabases, type TestDatabase } from '../../__tests__/support/databases'
+import {
+  describeOnBothDatabases,
+  type TestDatabase,
+} from '../../__tests__/support/databases'
 import { startServerWithFeed } from '../../__tests__/support/feed'
 import { formGroup, join, ok } from '../../__tests__/support/game'
-import { describeWithRealReleases, realRelease } from '../../__tests__/support/realReleases'
+import {
+  describeWithRealReleases,
+  realRelease,
+} from '../../__tests__/support/realReleases'
 import type { TestPlayer } from '../../__tests__/support/server'
 import { chance } from '../../demo/chance'
 import { season, unzipTables, zipRelease, zipTables } from '../../demo/release'
@@ -19,9 +25,11 @@ const LATE_GROUP_STARTS = 4
 /** The release as it stood after a round of 2025. Older years go, to keep it quick. */
 function after(tables, round: number) {
   const stood = Object.entries(tables).map(([name, { columns, rows }]) => {
-    const kept = rows.filter(({ year, round: number }) =>
-      year === undefined || year === '2024' ||
-      (year === '2025' && (!name.startsWith('races-') || number <= round)),
+    const kept = rows.filter(
+      ({ year, round: number }) =>
+        year === undefined ||
+        year === '2024' ||
+        (year === '2025' && (!name.startsWith('races-') || number <= round)),
     )
     return [name, { columns, rows: kept }]
   })
@@ -32,7 +40,8 @@ function resultOf(tables, round: number): naive.Picks {
   const rows = tables['races-race-results'].rows.filter(
     (row) => row.year === '2025' && row.round === String(round),
   )
-  const placed = (place) => rows.find((row) => row.positionNumber === place).driverId
+  const placed = (place) =>
+    rows.find((row) => row.positionNumber === place).driverId
   const pole = rows.find((row) => row.polePosition === 'true').driverId
   return { p1: placed('1'), p2: placed('2'), p3: placed('3'), pole }
 }
@@ -44,10 +53,20 @@ function guess(friend: string, round, result: naive.Picks): naive.Picks {
     .filter((id) => round.entryIds.includes(id))
     .slice(0, 4)
     .sort((a, b) => chance(friend, round.id, a) - chance(friend, round.id, b))
-  return { p1, p2, p3, pole: chance(friend, round.id, 'pole') < 0.7 ? p1 : fourth }
+  return {
+    p1,
+    p2,
+    p3,
+    pole: chance(friend, round.id, 'pole') < 0.7 ? p1 : fourth,
+  }
 }
 
-async function expectGroup(url: string, members: TestPlayer[], rounds: naive.Played[]) {
+async function expectGroup(
+  url: string,
+  members: TestPlayer[],
+  rounds: naive.Played[],
+  everyPair: boolean,
+) {
   const ids = members.map(({ id }) => id)
   const table = naive.table(rounds, ids)
   expect((await ok(members[0].get(url))).rows).toMatchObject(table)
@@ -60,9 +79,15 @@ async function expectGroup(url: string, members: TestPlayer[], rounds: naive.Pla
       picks: latest.picks[me.id] ?? null,
       points: naive.score(latest, me.id).points,
     })
-    const { rank, points, movement } = table.find((row) => row.userId === me.id)!
-    const summary = (await ok(me.get('/groups'))).find(({ id }) => url.endsWith(id))
+    const { rank, points, movement } = table.find(
+      (row) => row.userId === me.id,
+    )!
+    const summary = (await ok(me.get('/groups'))).find(({ id }) =>
+      url.endsWith(id),
+    )
     expect(summary.place).toMatchObject({ rank, points, movement })
+    // A record lists every round, so not every pair needs asking every time.
+    if (me !== members[0] && !everyPair) continue
     await Promise.all(
       ids
         .filter((them) => them !== me.id)
@@ -85,47 +110,73 @@ async function playSeason(database: TestDatabase, zip: Uint8Array) {
   const ada = await game.player('ada')
   const players = [ada]
   const [whole, late] = [await formGroup(ada), await formGroup(ada)]
-  await ok(ada.patch(late.url, { firstRoundId: calendar[LATE_GROUP_STARTS - 1].id }))
+  await ok(
+    ada.patch(late.url, { firstRoundId: calendar[LATE_GROUP_STARTS - 1].id }),
+  )
   const played: naive.Played[] = []
 
   for (const { id, number, locksAt, raceDate } of calendar) {
     game.setTime(Date.parse(locksAt) - MINUTE)
     for (const friend of FRIENDS.slice(1))
-      if ((SIGNS_UP[friend] ?? 1) === number) players.push(await game.player(friend))
-    const members = players.filter((player) => (JOINS[player.id] ?? 1) <= number)
+      if ((SIGNS_UP[friend] ?? 1) === number)
+        players.push(await game.player(friend))
+    const members = players.filter(
+      (player) => (JOINS[player.id] ?? 1) <= number,
+    )
     for (const member of members)
       for (const group of [whole, late]) await ok(join(member, group))
 
     const round = await ok(game.guest.get(`/rounds/${id}`))
     const result = resultOf(tables, number)
     const picks = {}
-    for (const player of players.filter((p) => chance(p.id, id, 'misses') > 0.25)) {
+    for (const player of players.filter(
+      (p) => chance(p.id, id, 'misses') > 0.25,
+    )) {
       picks[player.id] = guess(player.id, round, result)
       await ok(player.put(`/rounds/${id}/prediction`, picks[player.id]))
     }
     await game.publish(after(tables, number), `${raceDate}T23:59:00Z`)
     played.push({ id, result, picks })
 
-    await expectGroup(whole.url, members, played)
+    const everyPair = number % 6 === 0
+    await expectGroup(whole.url, members, played, everyPair)
     if (number >= LATE_GROUP_STARTS)
-      await expectGroup(late.url, members, played.slice(LATE_GROUP_STARTS - 1))
-    for (const [scope, ranked] of Object.entries({ global: players, friends: members }))
-      expect((await ok(ada.get(`/leaderboard?scope=${scope}`))).rows).toMatchObject(
-        naive.ranking(played, ranked.map((player) => player.id)),
+      await expectGroup(
+        late.url,
+        members,
+        played.slice(LATE_GROUP_STARTS - 1),
+        everyPair,
+      )
+    for (const [scope, ranked] of Object.entries({
+      global: players,
+      friends: members,
+    }))
+      expect(
+        (await ok(ada.get(`/leaderboard?scope=${scope}`))).rows,
+      ).toMatchObject(
+        naive.ranking(
+          played,
+          ranked.map((player) => player.id),
+        ),
       )
   }
   return played
 }
 
-describeOnBothDatabases('eight friends, against a naive recomputation', (database) => {
-  it('play a short simulated season', async () => {
-    const release = zipRelease(season(2025, { rounds: 6, after: 6 }))
-    expect(await playSeason(database, release)).toHaveLength(6)
-  })
-
-  describeWithRealReleases("on F1DB's data", () => {
-    it('play the 2025 season', { timeout: 300_000 }, async () => {
-      expect(await playSeason(database, realRelease('2025-final'))).toHaveLength(24)
+describeOnBothDatabases(
+  'eight friends, against a naive recomputation',
+  (database) => {
+    it('play a short simulated season', async () => {
+      const release = zipRelease(season(2025, { rounds: 6, after: 6 }))
+      expect(await playSeason(database, release)).toHaveLength(6)
     })
-  })
-})
+
+    describeWithRealReleases("on F1DB's data", () => {
+      it('play the 2025 season', { timeout: 300_000 }, async () => {
+        expect(
+          await playSeason(database, realRelease('2025-final')),
+        ).toHaveLength(24)
+      })
+    })
+  },
+)

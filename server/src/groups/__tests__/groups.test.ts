@@ -1,7 +1,17 @@
 import { beforeAll, expect, it } from 'vitest'
 
 import { describeOnBothDatabases } from '../../__tests__/support/databases'
-import { AUSTRALIA, formGroup, type Game, join, ok, outcome, save, startGame, tally } from '../../__tests__/support/game'
+import {
+  AUSTRALIA,
+  formGroup,
+  type Game,
+  join,
+  ok,
+  outcome,
+  save,
+  startGame,
+  tally,
+} from '../../__tests__/support/game'
 import { startServer } from '../../__tests__/support/server'
 import { resetGroupName } from '../moderation'
 
@@ -24,7 +34,10 @@ describeOnBothDatabases('groups', (database) => {
       ` ${code.slice(0, 3).toLowerCase()}-${code.slice(3)} `,
       `Join us: https://picks.example/app/join/${code}?from=chat`,
     ])
-      expect((await ok(join(friend, { code: typed }))).memberIds).toEqual([owner.id, friend.id])
+      expect((await ok(join(friend, { code: typed }))).memberIds).toEqual([
+        owner.id,
+        friend.id,
+      ])
     expect(await ok(friend.get(url))).toEqual(await ok(owner.get(url)))
     expect(await join(friend, { code: 'ZZZZZZ' })).toMatchObject({
       status: 404,
@@ -35,7 +48,9 @@ describeOnBothDatabases('groups', (database) => {
   it('hold exactly 50 after sixty joins at once', async () => {
     const [owner, ...crowd] = await game.newPlayers(61)
     const group = await formGroup(owner)
-    const outcomes = await Promise.all(crowd.map((fan) => outcome(join(fan, group))))
+    const outcomes = await Promise.all(
+      crowd.map((fan) => outcome(join(fan, group))),
+    )
     expect(tally(outcomes)).toEqual({ 200: 49, '409 group_full': 11 })
     expect((await ok(owner.get(group.url))).rows).toHaveLength(50)
     expect(await outcome(join(owner, group))).toBe('200')
@@ -62,7 +77,9 @@ describeOnBothDatabases('groups', (database) => {
     await ok(owner.delete(`${group.url}/members/${removed.id}`))
     await ok(leaver.delete(`${group.url}/members/${leaver.id}`))
     expect(await ok(removed.get('/groups'))).toEqual([])
-    expect(await ok(owner.get(`${group.url}/removed`))).toMatchObject([{ userId: removed.id }])
+    expect(await ok(owner.get(`${group.url}/removed`))).toMatchObject([
+      { userId: removed.id },
+    ])
 
     await ok(join(leaver, group))
     const renewed = await ok(owner.post(`${group.url}/code`))
@@ -77,7 +94,10 @@ describeOnBothDatabases('groups', (database) => {
     const { url } = await formGroup(owner, heir)
     const leave = () => outcome(owner.delete(`${url}/members/${owner.id}`))
     expect(await leave()).toBe('409 owner_cannot_leave')
-    const refused = owner.patch(url, { name: 'Half done', ownerId: outsider.id })
+    const refused = owner.patch(url, {
+      name: 'Half done',
+      ownerId: outsider.id,
+    })
     expect(await outcome(refused)).toBe('404 not_found')
     expect(await ok(owner.patch(url, { ownerId: heir.id }))).toMatchObject({
       name: 'Paddock',
@@ -92,8 +112,11 @@ describeOnBothDatabases('groups', (database) => {
     const [ada, ben, cho] = await game.newPlayers(3)
     await formGroup(ada, ben, cho)
     await formGroup(ada)
-    for (const player of [ben, cho]) await ok(save(player, AUSTRALIA, 'RUS ANT LEC RUS'))
-    expect((await ok(ada.get('/groups'))).map(({ nextRound }) => nextRound)).toEqual([
+    for (const player of [ben, cho])
+      await ok(save(player, AUSTRALIA, 'RUS ANT LEC RUS'))
+    expect(
+      (await ok(ada.get('/groups'))).map(({ nextRound }) => nextRound),
+    ).toEqual([
       { roundId: AUSTRALIA, picked: 2 },
       { roundId: AUSTRALIA, picked: 0 },
     ])
@@ -134,7 +157,9 @@ describeOnBothDatabases('groups', (database) => {
       crowd.flatMap((player, seat) => [
         player.put('/me/name', { displayName: `Restless ${seat}` }),
         player.patch(groups[seat].url, { ownerId: crowd[(seat + 1) % 8].id }),
-        player.delete(`${groups[seat].url}/members/${crowd[(seat + 3) % 8].id}`),
+        player.delete(
+          `${groups[seat].url}/members/${crowd[(seat + 3) % 8].id}`,
+        ),
         save(player, AUSTRALIA, 'RUS ANT LEC RUS'),
         seat % 2 ? player.delete('/me') : player.get('/groups'),
         join(player, groups[(seat + 5) % 8]),

@@ -35,7 +35,8 @@ export function ranking(rounds: Played[], members: string[]) {
     .map((userId) => ({
       userId,
       points: points(userId),
-      rank: 1 + members.filter((other) => points(other) > points(userId)).length,
+      rank:
+        1 + members.filter((other) => points(other) > points(userId)).length,
     }))
 }
 
@@ -50,14 +51,18 @@ export function table(rounds: Played[], members: string[]) {
         : 0,
     roundWins: rounds.filter((round) => {
       const { points } = score(round, row.userId)
-      return points > 0 && members.every((m) => score(round, m).points <= points)
+      return (
+        points > 0 && members.every((m) => score(round, m).points <= points)
+      )
     }).length,
   }))
 }
 
 export function headToHead(rounds: Played[], me: string, them: string) {
   const met = rounds.filter(({ picks }) => picks[me] || picks[them])
-  const margins = met.map((round) => score(round, me).points - score(round, them).points)
+  const margins = met.map(
+    (round) => score(round, me).points - score(round, them).points,
+  )
   return {
     wins: margins.filter((margin) => margin > 0).length,
     draws: margins.filter((margin) => margin === 0).length,

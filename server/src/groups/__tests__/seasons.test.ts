@@ -2,7 +2,18 @@ import { beforeEach, expect, it } from 'vitest'
 
 import { describeOnBothDatabases } from '../../__tests__/support/databases'
 import { startServerWithFeed } from '../../__tests__/support/feed'
-import { AUSTRALIA, CHINA, formGroup, JAPAN, ok, outcome, picksOf, PRESEASON, save, startGame } from '../../__tests__/support/game'
+import {
+  AUSTRALIA,
+  CHINA,
+  formGroup,
+  JAPAN,
+  ok,
+  outcome,
+  picksOf,
+  PRESEASON,
+  save,
+  startGame,
+} from '../../__tests__/support/game'
 import { dropRound, moveSessions, season, withResult } from '../../demo/release'
 
 const RESULT = 'RUS ANT LEC RUS'
@@ -19,7 +30,9 @@ describeOnBothDatabases("a group's range", (database) => {
 
     await game.publish(dropRound(PRESEASON, CHINA))
     expect((await ok(ada.get(url))).firstRoundId).toBe(JAPAN)
-    expect(await outcome(ada.patch(url, { firstRoundId: CHINA }))).toBe('409 cancelled')
+    expect(await outcome(ada.patch(url, { firstRoundId: CHINA }))).toBe(
+      '409 cancelled',
+    )
 
     const autumn = { qualifying: '2026-10-03', race: '2026-10-04' }
     const release = [AUSTRALIA, JAPAN].reduce(
@@ -39,7 +52,10 @@ describeOnBothDatabases("a group's range", (database) => {
     const game = await startServerWithFeed(database.db)
     const [ada, ben] = [await game.player('ada'), await game.player('ben')]
     const { url } = await formGroup(ada, ben)
-    expect(await ok(ada.get(url))).toMatchObject({ season: null, rows: [{}, {}] })
+    expect(await ok(ada.get(url))).toMatchObject({
+      season: null,
+      rows: [{}, {}],
+    })
     expect(await ok(ada.get('/leaderboard'))).toMatchObject({ rows: [] })
 
     const calendar = season(2025, { rounds: 1 })
@@ -51,16 +67,24 @@ describeOnBothDatabases("a group's range", (database) => {
 
     const pointsOf = async (path: string) =>
       (await ok(ben.get(path))).rows.map((row) => `${row.userId} ${row.points}`)
-    for (const path of [`${url}?`, '/leaderboard?', '/leaderboard?scope=friends']) {
+    for (const path of [
+      `${url}?`,
+      '/leaderboard?',
+      '/leaderboard?scope=friends',
+    ]) {
       expect(await pointsOf(path)).toEqual(['ada 0', 'ben 0'])
       expect(await pointsOf(`${path}&season=2025`)).toEqual(['ben 23', 'ada 0'])
-      expect(await outcome(ben.get(`${path}&season=1999`))).toBe('404 not_found')
+      expect(await outcome(ben.get(`${path}&season=1999`))).toBe(
+        '404 not_found',
+      )
     }
     expect((await ok(ben.get(`${url}/compare/ada`))).wins).toBe(0)
     expect((await ok(ben.get(`${url}/compare/ada?season=2025`))).wins).toBe(1)
     expect((await ok(ben.get('/me'))).seasonPoints).toBe(0)
 
     await ok(ben.delete(`${url}/members/ben`))
-    expect(await pointsOf('/leaderboard?scope=friends&season=2025')).toEqual(['ben 23'])
+    expect(await pointsOf('/leaderboard?scope=friends&season=2025')).toEqual([
+      'ben 23',
+    ])
   })
 })

@@ -1,14 +1,24 @@
 import { afterAll, beforeAll, expect, it } from 'vitest'
 
 import { describeOnBothDatabases } from '../../__tests__/support/databases'
-import { formGroup, join, ok, outcome, tally } from '../../__tests__/support/game'
+import {
+  formGroup,
+  join,
+  ok,
+  outcome,
+  tally,
+} from '../../__tests__/support/game'
 import { startServer } from '../../__tests__/support/server'
 import { type DevProvider, startDevProvider } from '../../demo/provider'
 
 const WRONG = { code: 'ZZZZZZ' }
 
 const atOnce = async (count: number, call: (index: number) => Promise<any>) =>
-  tally(await Promise.all(Array.from({ length: count }, (_, i) => outcome(call(i)))))
+  tally(
+    await Promise.all(
+      Array.from({ length: count }, (_, i) => outcome(call(i))),
+    ),
+  )
 
 describeOnBothDatabases('rate limits', (database) => {
   let provider: DevProvider
@@ -47,10 +57,14 @@ describeOnBothDatabases('rate limits', (database) => {
     const server = await start()
     const host = await server.player('another host')
     const { code } = await formGroup(host)
-    expect(await atOnce(60, () => server.guest.get(`/invites/${code}`))).toEqual({ 200: 60 })
+    expect(
+      await atOnce(60, () => server.guest.get(`/invites/${code}`)),
+    ).toEqual({ 200: 60 })
     expect(
       await atOnce(35, (i) =>
-        server.client(undefined, { 'x-forwarded-for': `192.0.2.${i}` }).get('/invites/ZZZZZZ'),
+        server
+          .client(undefined, { 'x-forwarded-for': `192.0.2.${i}` })
+          .get('/invites/ZZZZZZ'),
       ),
     ).toEqual({ '404 unknown_code': 30, '429 rate_limited': 5 })
     await ok(host.get(`/invites/${code}`))
@@ -59,28 +73,43 @@ describeOnBothDatabases('rate limits', (database) => {
   it('count the address that a trusted proxy saw, and an IPv6 network as one', async () => {
     const server = await start({ TRUST_PROXY: 'loopback' })
     const guess = (chain: string) =>
-      server.client(undefined, { 'x-forwarded-for': chain }).get('/invites/ZZZZZZ')
+      server
+        .client(undefined, { 'x-forwarded-for': chain })
+        .get('/invites/ZZZZZZ')
     const limited = { '404 unknown_code': 30, '429 rate_limited': 1 }
-    expect(await atOnce(31, (i) => guess(`192.0.2.${i}, 203.0.113.1`))).toEqual(limited)
-    expect(await atOnce(31, (i) => guess(`2001:db8::${i + 1}`))).toEqual(limited)
+    expect(await atOnce(31, (i) => guess(`192.0.2.${i}, 203.0.113.1`))).toEqual(
+      limited,
+    )
+    expect(await atOnce(31, (i) => guess(`2001:db8::${i + 1}`))).toEqual(
+      limited,
+    )
     expect((await guess('203.0.113.2')).status).toBe(404)
   })
 
   it('stop refused sign-ins, and let a crowd at the same address in', async () => {
     const { guest } = await start()
-    const signIn = async (token) => guest.post('/auth/signin', { token: await token })
+    const signIn = async (token) =>
+      guest.post('/auth/signin', { token: await token })
     expect(await atOnce(32, () => signIn('a.b.c'))).toEqual({
       '401 unauthorized': 30,
       '429 rate_limited': 2,
     })
-    expect(await atOnce(50, (i) => signIn(provider.idToken(`fan ${i}`)))).toEqual({ 200: 50 })
+    expect(
+      await atOnce(50, (i) => signIn(provider.idToken(`fan ${i}`))),
+    ).toEqual({ 200: 50 })
     const token = provider.idToken('restless')
-    expect(await atOnce(22, () => signIn(token))).toEqual({ 200: 20, '429 rate_limited': 2 })
+    expect(await atOnce(22, () => signIn(token))).toEqual({
+      200: 20,
+      '429 rate_limited': 2,
+    })
   })
 
   it("stop one player's writes, but not their reads or a friend's writes", async () => {
     const server = await start()
-    const [busy, calm] = [await server.player('busy'), await server.player('calm')]
+    const [busy, calm] = [
+      await server.player('busy'),
+      await server.player('calm'),
+    ]
     expect(await atOnce(125, () => busy.put('/me/name', {}))).toEqual({
       '400 invalid': 120,
       '429 rate_limited': 5,

@@ -2,9 +2,28 @@ import { eq } from 'drizzle-orm'
 import { beforeEach, expect, it } from 'vitest'
 
 import { describeOnBothDatabases } from '../../__tests__/support/databases'
-import { AUSTRALIA, AUSTRALIA_LOCK, CHINA, formGroup, type Game, JAPAN, ok, outcome, picksOf, PRESEASON, save, someoneWaits, startGame } from '../../__tests__/support/game'
+import {
+  AUSTRALIA,
+  AUSTRALIA_LOCK,
+  CHINA,
+  formGroup,
+  type Game,
+  JAPAN,
+  ok,
+  outcome,
+  picksOf,
+  PRESEASON,
+  save,
+  someoneWaits,
+  startGame,
+} from '../../__tests__/support/game'
 import { gameState, rounds } from '../../db/schema/season'
-import { changeRound, dropRound, findRound, withResult } from '../../demo/release'
+import {
+  changeRound,
+  dropRound,
+  findRound,
+  withResult,
+} from '../../demo/release'
 
 const RESULT = 'RUS ANT LEC RUS'
 const AFTER_AUSTRALIA = withResult(PRESEASON, AUSTRALIA, picksOf(RESULT))
@@ -42,7 +61,10 @@ describeOnBothDatabases('predictions', (database) => {
 
     await game.publish(AFTER_AUSTRALIA, MONDAY)
     expect((await mine())[0]).toEqual({ ...saved, state: 'scored', points: 12 })
-    expect(await ok(ada.get('/me'))).toMatchObject({ seasonPoints: 12, rank: 1 })
+    expect(await ok(ada.get('/me'))).toMatchObject({
+      seasonPoints: 12,
+      rank: 1,
+    })
   })
 
   it('take ids in any case, and name what is wrong with others', async () => {
@@ -51,7 +73,9 @@ describeOnBothDatabases('predictions', (database) => {
     const put = (change: object) =>
       ada.put(`/rounds/${AUSTRALIA}/prediction`, { ...picks, ...change })
     expect(await ok(put({ p1: ' George-RUSSELL ' }))).toMatchObject(picks)
-    expect((await put({ p2: picks.p1 })).body.message).toMatch(/three different/)
+    expect((await put({ p2: picks.p1 })).body.message).toMatch(
+      /three different/,
+    )
     expect((await put({ pole: 'ayrton-senna' })).body).toEqual({
       code: 'not_entered',
       message: 'ayrton-senna is not entered for the Australian Grand Prix',
@@ -69,7 +93,9 @@ describeOnBothDatabases('predictions', (database) => {
     )
     const without = changeRound(PRESEASON, AUSTRALIA, { seats })
     await game.publish(withResult(without, AUSTRALIA), MONDAY)
-    expect(await outcome(save(ada, CHINA, 'ANT RUS STR RUS'))).toBe('422 not_entered')
+    expect(await outcome(save(ada, CHINA, 'ANT RUS STR RUS'))).toBe(
+      '422 not_entered',
+    )
     expect(await ok(ada.get('/me/predictions'))).toMatchObject([picks])
   })
 
@@ -80,10 +106,15 @@ describeOnBothDatabases('predictions', (database) => {
     await game.publish(dropRound(PRESEASON, CHINA))
     expect(await outcome(save(ben, CHINA, RESULT))).toBe('409 cancelled')
     game.setTime('2026-03-20T00:00:00Z')
-    expect(await ok(ada.get('/me/predictions'))).toMatchObject([{ state: 'void', points: 0 }])
+    expect(await ok(ada.get('/me/predictions'))).toMatchObject([
+      { state: 'void', points: 0 },
+    ])
     expect(await ok(ben.get(`${url}/rounds/${CHINA}`))).toMatchObject({
       phase: 'void',
-      rows: [{ picks: null, points: 0 }, { picks: null, points: 0 }],
+      rows: [
+        { picks: null, points: 0 },
+        { picks: null, points: 0 },
+      ],
     })
   })
 
@@ -92,7 +123,11 @@ describeOnBothDatabases('predictions', (database) => {
     ['a result', () => game.publish(AFTER_AUSTRALIA)],
   ])('racing %s count if acknowledged, and only then', async (_, close) => {
     const players = await game.newPlayers(20)
-    const choices = { 'RUS ANT LEC RUS': 23, 'ANT RUS LEC RUS': 12, 'BOT PER STR RUS': 3 }
+    const choices = {
+      'RUS ANT LEC RUS': 23,
+      'ANT RUS LEC RUS': 12,
+      'BOT PER STR RUS': 3,
+    }
     game.setTime(AUSTRALIA_LOCK - 1)
     let acknowledged = 0
     let closing
@@ -131,8 +166,16 @@ describeOnBothDatabases('predictions', (database) => {
         save(ben, AUSTRALIA, RESULT),
       ].map(outcome),
     )
-    expect(outcomes).toEqual(['200', '204', expect.stringMatching(/^(200|401)/), '200', '200'])
-    expect(await ok(ada.get('/me/predictions'))).toMatchObject([picksOf('VER NOR PIA HAM')])
+    expect(outcomes).toEqual([
+      '200',
+      '204',
+      expect.stringMatching(/^(200|401)/),
+      '200',
+      '200',
+    ])
+    expect(await ok(ada.get('/me/predictions'))).toMatchObject([
+      picksOf('VER NOR PIA HAM'),
+    ])
   })
 
   // The embedded database runs one transaction at a time, so nothing can overlap there.
@@ -141,13 +184,18 @@ describeOnBothDatabases('predictions', (database) => {
       const [ada] = await game.newPlayers(1)
       let late
       await database.db.transaction(async (tx) => {
-        await tx.update(rounds).set({ closed: true }).where(eq(rounds.id, AUSTRALIA))
+        await tx
+          .update(rounds)
+          .set({ closed: true })
+          .where(eq(rounds.id, AUSTRALIA))
         await tx.update(gameState).set({ version: 99 })
         late = outcome(save(ada, AUSTRALIA, RESULT))
         await someoneWaits(database.db)
         await ok(save(ada, CHINA, RESULT))
       })
       expect(await late).toBe('409 locked')
-      expect(await ok(ada.get('/me/predictions'))).toMatchObject([{ roundId: CHINA }])
+      expect(await ok(ada.get('/me/predictions'))).toMatchObject([
+        { roundId: CHINA },
+      ])
     })
 })

@@ -5,7 +5,11 @@ import { beforeAll, expect, it, vi } from 'vitest'
 
 import { describeOnBothDatabases } from '../../__tests__/support/databases'
 import { startGame } from '../../__tests__/support/game'
-import { deletePlayer, ensurePlayer, setDisplayName } from '../../accounts/players'
+import {
+  deletePlayer,
+  ensurePlayer,
+  setDisplayName,
+} from '../../accounts/players'
 import type { Db } from '../../db/database'
 import { players } from '../../db/schema/accounts'
 import { predictions } from '../../db/schema/predictions'
@@ -29,9 +33,14 @@ describeOnBothDatabases('the global ranking', (database) => {
     await startGame(database)
     db = database.db
     roundKeys = (await db.select().from(rounds)).map(({ key }) => key)
-    const keys = (await db.select().from(drivers).limit(5)).map(({ key }) => key)
+    const keys = (await db.select().from(drivers).limit(6)).map(
+      ({ key }) => key,
+    )
     anyPicks = fc
-      .tuple(fc.shuffledSubarray(keys, { minLength: 3, maxLength: 3 }), fc.constantFrom(...keys))
+      .tuple(
+        fc.shuffledSubarray(keys, { minLength: 3, maxLength: 3 }),
+        fc.constantFrom(...keys),
+      )
       .map(([[p1, p2, p3], pole]) => ({ p1, p2, p3, pole }))
   })
 
@@ -44,7 +53,9 @@ describeOnBothDatabases('the global ranking', (database) => {
       insert into players (id, display_name, name_key, created_at)
       select 'id' || n, 'Fan ' || n, 'fan ' || n, now() from generate_series(1, ${named}::int) n`)
     await db.transaction((tx) => rescore(tx, [SEASON]))
-    return (await db.select().from(players).orderBy(players.key)).map(({ key }) => key)
+    return (await db.select().from(players).orderBy(players.key)).map(
+      ({ key }) => key,
+    )
   }
 
   async function pick(playerKeys: number[], picks: (object | null)[]) {
@@ -62,23 +73,31 @@ describeOnBothDatabases('the global ranking', (database) => {
   }
 
   async function setResult(tx: Db, round: number, result: object | null) {
-    await tx.update(rounds).set(result ?? NO_RESULT).where(eq(rounds.key, roundKeys[round]))
+    await tx
+      .update(rounds)
+      .set(result ?? NO_RESULT)
+      .where(eq(rounds.key, roundKeys[round]))
     await rescore(tx, [SEASON])
   }
 
   /** Sums, sorts and counts from nothing but the picks and the results as they stand. */
   async function naiveRanking() {
-    const results = (await db.select().from(rounds)).filter(({ p1 }) => p1 !== null)
+    const results = (await db.select().from(rounds)).filter(
+      ({ p1 }) => p1 !== null,
+    )
     const saved = await db.select().from(predictions)
     const totals = (await db.select().from(players))
       .filter(({ displayName }) => displayName)
       .map((player) => {
         const scores = results.flatMap((result) =>
           saved
-            .filter((p) => p.playerKey === player.key && p.roundKey === result.key)
+            .filter(
+              (p) => p.playerKey === player.key && p.roundKey === result.key,
+            )
             .map((p) => scorePicks(p, result)),
         )
-        const sum = (field) => scores.reduce((all, score) => all + score[field], 0)
+        const sum = (field) =>
+          scores.reduce((all, score) => all + score[field], 0)
         return { ...player, points: sum('points'), exact: sum('exactPicks') }
       })
       .sort((a, b) => b.points - a.points || b.exact - a.exact || a.key - b.key)
@@ -99,7 +118,11 @@ describeOnBothDatabases('the global ranking', (database) => {
     const served = []
     for (let page = 1; page <= expected.length / 50 + 2; page++) {
       const caller = expected[(page * 7) % expected.length]
-      const { players, rows, me } = await readPage(caller?.key ?? 0, SEASON, page)
+      const { players, rows, me } = await readPage(
+        caller?.key ?? 0,
+        SEASON,
+        page,
+      )
       expect(players).toBe(expected.length)
       expect(me).toEqual(caller?.row ?? null)
       expect(rows).toHaveLength(Math.min(50, expected.length - served.length))
@@ -114,7 +137,10 @@ describeOnBothDatabases('the global ranking', (database) => {
   }
 
   it('scores in SQL as core does, from 0 to 23', async () => {
-    const pairs = fc.sample(fc.tuple(anyPicks, anyPicks), { seed: 1, numRuns: 3000 })
+    const pairs = fc.sample(fc.tuple(anyPicks, anyPicks), {
+      seed: 1,
+      numRuns: 3000,
+    })
     const columns = sql.raw('(p1 int, p2 int, p3 int, pole int)')
     const { rows } = await db.execute(sql`
       select ${pointsSql('p', 'r')} as points, ${exactPicksSql('p', 'r')} as "exactPicks"
@@ -132,13 +158,19 @@ describeOnBothDatabases('the global ranking', (database) => {
 
   it('equals a naive sort after any results, corrections, sign-ups and deletions', async () => {
     const step = fc.oneof(
-      { weight: 3, arbitrary: fc.record({ round: fc.nat(3), result: fc.option(anyPicks) }) },
+      {
+        weight: 3,
+        arbitrary: fc.record({ round: fc.nat(3), result: fc.option(anyPicks) }),
+      },
       fc.record({ signUp: fc.constant(true) }),
       fc.record({ name: fc.nat() }),
       fc.record({ remove: fc.nat() }),
     )
     const history = fc.tuple(
-      fc.array(fc.option(anyPicks, { freq: 3 }), { minLength: 32, maxLength: 32 }),
+      fc.array(fc.option(anyPicks, { freq: 3 }), {
+        minLength: 32,
+        maxLength: 32,
+      }),
       fc.array(step, { minLength: 6, maxLength: 16 }),
     )
     let made = 0
@@ -148,11 +180,17 @@ describeOnBothDatabases('the global ranking', (database) => {
         await pick(keys, picks)
         for (const step of steps) {
           const chosen = (step.name ?? step.remove) % keys.length
-          if (step.signUp) keys.push((await ensurePlayer(db, `new${++made}`, 0)).key)
+          if (step.signUp)
+            keys.push((await ensurePlayer(db, `new${++made}`, 0)).key)
           else if ('round' in step)
             await db.transaction((tx) => setResult(tx, step.round, step.result))
           else if (keys.length === 0) continue
-          else if ('name' in step) await setDisplayName(db, keys.at(-1 - (chosen % 3)) ?? keys[0], `Named ${++made}`)
+          else if ('name' in step)
+            await setDisplayName(
+              db,
+              keys.at(-1 - (chosen % 3)) ?? keys[0],
+              `Named ${++made}`,
+            )
           else await deletePlayer(db, keys.splice(chosen, 1)[0])
           await expectNaiveRanking()
         }
@@ -163,17 +201,29 @@ describeOnBothDatabases('the global ranking', (database) => {
 
   it('is the same scored twice as once, and corrected as right at first', async () => {
     const picks = fc.array(anyPicks, { minLength: 40, maxLength: 40 })
-    const served = async () => (await createReadLeaderboard(db)(0, SEASON, 1)).rows
+    const served = async () =>
+      (await createReadLeaderboard(db)(0, SEASON, 1)).rows
     await fc.assert(
-      fc.asyncProperty(picks, anyPicks, anyPicks, async (picks, wrong, right) => {
-        const rankings = []
-        for (const results of [[right], [right, right], [wrong, right], [right, null, wrong, right]]) {
-          await pick(await startOver(10), picks)
-          for (const result of results) await db.transaction((tx) => setResult(tx, 0, result))
-          rankings.push(await served())
-        }
-        for (const ranking of rankings) expect(ranking).toEqual(rankings[0])
-      }),
+      fc.asyncProperty(
+        picks,
+        anyPicks,
+        anyPicks,
+        async (picks, wrong, right) => {
+          const rankings = []
+          for (const results of [
+            [right],
+            [right, right],
+            [wrong, right],
+            [right, null, wrong, right],
+          ]) {
+            await pick(await startOver(10), picks)
+            for (const result of results)
+              await db.transaction((tx) => setResult(tx, 0, result))
+            rankings.push(await served())
+          }
+          for (const ranking of rankings) expect(ranking).toEqual(rankings[0])
+        },
+      ),
       { seed: 3, numRuns: 6 },
     )
   })
@@ -182,7 +232,10 @@ describeOnBothDatabases('the global ranking', (database) => {
     const keys = await startOver(2 * BLOCK_SIZE + 3)
     const late = [keys[0], keys[500], keys[BLOCK_SIZE + 2]]
     for (const key of late)
-      await db.update(players).set({ displayName: null }).where(eq(players.key, key))
+      await db
+        .update(players)
+        .set({ displayName: null })
+        .where(eq(players.key, key))
     await db.execute(sql`delete from ranked_seasons`)
     const [result, ...picks] = fc.sample(anyPicks, { seed: 4, numRuns: 400 })
     await db.transaction((tx) => rescore(tx, [SEASON]))
@@ -195,7 +248,8 @@ describeOnBothDatabases('the global ranking', (database) => {
     await pick(keys.slice(950), picks)
     await db.transaction((tx) => setResult(tx, 0, result))
     const [leader] = await naiveRanking()
-    for (const key of [leader.key, keys[1], keys.at(-1)]) await deletePlayer(db, key)
+    for (const key of [leader.key, keys[1], keys.at(-1)])
+      await deletePlayer(db, key)
     await expectNaiveRanking()
   })
 
@@ -208,8 +262,14 @@ describeOnBothDatabases('the global ranking', (database) => {
       const before = await createReadLeaderboard(db)(keys[0], SEASON, 1)
 
       async function meanwhile() {
-        expect(await createReadLeaderboard(db)(keys[0], SEASON, 1)).toEqual(before)
-        await setDisplayName(db, (await ensurePlayer(db, 'stays', 0)).key, 'Stays')
+        expect(await createReadLeaderboard(db)(keys[0], SEASON, 1)).toEqual(
+          before,
+        )
+        await setDisplayName(
+          db,
+          (await ensurePlayer(db, 'stays', 0)).key,
+          'Stays',
+        )
         await setDisplayName(db, keys[1], 'Renamed')
         const fleeting = await ensurePlayer(db, 'fleeting', 0)
         await setDisplayName(db, fleeting.key, 'Fleeting')
@@ -222,7 +282,8 @@ describeOnBothDatabases('the global ranking', (database) => {
         const execute = tx.execute.bind(tx)
         vi.spyOn(tx, 'execute').mockImplementation(async (statement) => {
           const reply = await execute(statement)
-          if (JSON.stringify(statement).includes('create temporary')) await meanwhile()
+          if (JSON.stringify(statement).includes('create temporary'))
+            await meanwhile()
           return reply
         })
         await setResult(tx, 0, result)

@@ -11,7 +11,9 @@ describeOnBothDatabases('the sandbox store', (database) => {
     expect(await restore('Ada')).toEqual({ purchase: null })
 
     const [first, second] = await Promise.all(
-      ['Ada', ' ADA '].map((account) => ok(guest.post('/sandbox/buy', { account }))),
+      ['Ada', ' ADA '].map((account) =>
+        ok(guest.post('/sandbox/buy', { account })),
+      ),
     )
     expect(first).toMatchObject({ productId: 'premium', active: true })
     expect(second).toEqual(first)
