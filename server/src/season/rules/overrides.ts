@@ -54,6 +54,11 @@ function checkLock(
   now: number,
 ): void {
   const wanted = Date.parse(locksAt ?? round.feed.facts.locksAt)
+  if (new Date(wanted).getUTCFullYear() > round.season)
+    throw new ApiError(
+      'invalid',
+      `That is after the ${round.season} season. Check the year`,
+    )
   if (!hasLocked(round, now)) {
     if (wanted <= now && wanted < Date.parse(round.raceDate) - 7 * DAY)
       throw new ApiError(
