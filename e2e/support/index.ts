@@ -1,4 +1,4 @@
 export { cutApi, restoreApi, screenshot } from './browser'
 export { continueAs } from './signIn'
 export { button, see, seeNo, text } from './text'
-export { startWorld, type World } from './world'
+export { startDemoWorld, startWorld, type World } from './world'

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs'
 import type { Picks } from '@core/schemas/predictions'
 import { HOUR, SECOND } from '@core/time'
 
+import { createDemo } from '../../server/src/demo/demo'
 import {
   findRound,
   type Release,
@@ -10,7 +11,7 @@ import {
   withResult,
   zipRelease,
 } from '../../server/src/demo/release'
-import { createStage } from '../../server/src/demo/stage'
+import { createStage, type Stage } from '../../server/src/demo/stage'
 import { openPage, type PageOptions } from './browser'
 import { defer } from './cleanup'
 
@@ -23,20 +24,36 @@ interface WorldOptions {
   env?: Record<string, string>
 }
 
+async function serve(stage: Stage) {
+  defer(stage.close)
+  if (!existsSync('dist/web/index.html'))
+    throw new Error('Build the web app first: bun run build:web')
+  const url = await stage.listen(0)
+  return {
+    ...stage,
+    url,
+    /** `path` is below /app, such as `/join/ABC234`. */
+    open: (path = '/', options?: PageOptions) =>
+      openPage(`${url}/app${path}`, options),
+  }
+}
+
+/** The demo at its first moment. */
+export async function startDemoWorld() {
+  return serve(await createDemo({}))
+}
+
 /** The real server and web app, with a clock and a feed that the test moves. */
 export async function startWorld({
   release = season(2026, { rounds: 6, after: 2 }),
   now = '2026-03-26T06:00:00Z',
   env,
 }: WorldOptions = {}) {
-  if (!existsSync('dist/web/index.html'))
-    throw new Error('Build the web app first: bun run build:web')
   const stage = await createStage({
     RATE_LIMITS: 'off',
     LOG_LEVEL: 'error',
     ...env,
   })
-  defer(stage.close)
   let described: Release = []
 
   async function publish(next: Release | Uint8Array) {
@@ -46,16 +63,11 @@ export async function startWorld({
 
   stage.setClock(now)
   await publish(release)
-  const url = await stage.listen(0)
   return {
-    ...stage,
-    url,
+    ...(await serve(stage)),
     publish,
     /** The description last published, to make the next one from. */
     release: () => described,
-    /** `path` is below /app, such as `/join/ABC234`. */
-    open: (path = '/', options?: PageOptions) =>
-      openPage(`${url}/app${path}`, options),
     /** Moves the clock just past the round's lock. */
     async lock(id: string) {
       const { locksAt } = await stage.guest.round({ params: { id } })
