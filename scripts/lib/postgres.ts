@@ -41,8 +41,11 @@ function owner(): { uid: number; gid: number } | undefined {
   return { uid: id('-u'), gid: id('-g') }
 }
 
-/** A throwaway cluster on loopback. It never syncs, so it outlives a crash but not a power cut. */
-export async function startCluster(binaries: string): Promise<Cluster> {
+/** A throwaway cluster on loopback. By default it never syncs, so it outlives a crash but not a power cut. */
+export async function startCluster(
+  binaries: string,
+  serverOptions = '-F',
+): Promise<Cluster> {
   const folder = await mkdtemp(join(tmpdir(), 'f1w-postgres-'))
   const user = owner()
   if (user) await chown(folder, user.uid, user.gid)
@@ -55,7 +58,7 @@ export async function startCluster(binaries: string): Promise<Cluster> {
     )
   }
   const port = await getPort({ host: '127.0.0.1' })
-  const settings = `-F -h 127.0.0.1 -p ${port} -k ${folder} -N 300`
+  const settings = `${serverOptions} -h 127.0.0.1 -p ${port} -k ${folder} -N 300`
   const start = () => call('pg_ctl', 'start', '--log=log', '-o', settings)
   const stop = (mode: string) => call('pg_ctl', 'stop', `--mode=${mode}`)
 
