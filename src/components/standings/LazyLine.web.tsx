@@ -1,3 +1,4 @@
+import axios from 'axios'
 import { lazy, type ReactNode } from 'react'
 
 import { Text } from '@/components/ui/Text'
@@ -5,17 +6,25 @@ import { Text } from '@/components/ui/Text'
 function Missing(): ReactNode {
   return (
     <Text variant="caption" tone="muted" align="center">
-      {"The graph didn't load. Reload the page to try again."}
+      {"The graph couldn't be drawn. The list has every round."}
     </Text>
   )
 }
 
 /** Skia is a large download, and has to be running before the graph is imported. */
 export const LazyLine = lazy(async () => {
+  // Without WebGL, Skia throws from a layout callback, where nothing can catch it.
+  if (!document.createElement('canvas').getContext('webgl2'))
+    return { default: Missing }
   try {
-    const skia =
-      await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb')
-    await skia.LoadSkiaWeb({ locateFile: (file) => `/app/${file}` })
+    const [{ LoadSkiaWeb }, wasm] = await Promise.all([
+      import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb'),
+      // Skia's own download would fail as an unhandled rejection.
+      axios.get<ArrayBuffer>('/app/canvaskit.wasm', {
+        responseType: 'arraybuffer',
+      }),
+    ])
+    await LoadSkiaWeb({ wasmBinary: wasm.data })
     return await import('./Line')
   } catch {
     return { default: Missing }

@@ -42,7 +42,7 @@ async function describePlace(
     const place = `${isTied ? 'joint ' : ''}${ordinal(me.rank)}`
     return {
       body: `You're ${place} of ${rows.length} in ${name}.`,
-      path: `groups/${id}`,
+      path: `groups/${id}?season=${round.season}`,
     }
   }
 }
@@ -54,7 +54,7 @@ async function forPlayer(round: Round, userId: string): Promise<Message> {
   ])
   return place
     ? { ...place, body: `${points} ${place.body}` }
-    : { body: points, path: 'predict' }
+    : { body: points, path: `predict/${round.id}` }
 }
 
 export async function describeResult({
