@@ -13,6 +13,7 @@ import {
   text,
   type World,
 } from './support'
+import { pageErrors } from './support/browser'
 
 const BANNER = 'Live data unavailable'
 
@@ -170,6 +171,12 @@ describe('a detail screen', () => {
       const { page } = await openLeader('driver', obstacles[name])
       await see(page, "The graph couldn't be drawn", 'Australia', 'China')
       await screenshot(page, 'driver-no-graph')
+      // CanvasKit also reports its failed download as an unhandled rejection.
+      expect(
+        pageErrors
+          .splice(0)
+          .filter((error) => !error.includes('fetching of the wasm')),
+      ).toEqual([])
     },
   )
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 
-import { keptOnDevice } from '@/lib/deviceStorage'
+import { keptOnDevice, restored } from '@/lib/deviceStorage'
 import { push } from '@/lib/push'
 import type { Permission } from '@/lib/push/types'
 
@@ -36,7 +36,7 @@ export async function setToggle(
 
 /** What may be sent now. Safe in a background start, before storage has been read. */
 export async function allowedToggles(): Promise<Toggles> {
-  if (!useToggles.persist.hasHydrated()) await useToggles.persist.rehydrate()
+  await restored(useToggles)
   return (await checkPermission()) === 'granted'
     ? useToggles.getState()
     : allOff

@@ -7,7 +7,7 @@ import { Row, Stack } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
 import { radius, space } from '@/constants/scales'
 import { useTheme } from '@/hooks/useTheme'
-import { formatDate, formatMoment } from '@/lib/format'
+import { formatStart } from '@/lib/format'
 
 interface Props {
   round: Round
@@ -54,11 +54,6 @@ function NextSession({ session }: { session: Session }): ReactNode {
       )}
     </Stack>
   )
-}
-
-function formatStart({ startsAt, date }: Session): string {
-  if (startsAt) return formatMoment(startsAt)
-  return date ? `${formatDate(date)}, TBC` : 'TBC'
 }
 
 function SessionLine({

@@ -1,4 +1,3 @@
-import axios from 'axios'
 import { lazy, type ReactNode } from 'react'
 
 import { Text } from '@/components/ui/Text'
@@ -17,14 +16,9 @@ export const LazyLine = lazy(async () => {
   if (!document.createElement('canvas').getContext('webgl2'))
     return { default: Missing }
   try {
-    const [{ LoadSkiaWeb }, wasm] = await Promise.all([
-      import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb'),
-      // Skia's own download would fail as an unhandled rejection.
-      axios.get<ArrayBuffer>('/app/canvaskit.wasm', {
-        responseType: 'arraybuffer',
-      }),
-    ])
-    await LoadSkiaWeb({ wasmBinary: wasm.data })
+    const { LoadSkiaWeb } =
+      await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb')
+    await LoadSkiaWeb({ locateFile: (file) => `/app/${file}` })
     return await import('./Line')
   } catch {
     return { default: Missing }
