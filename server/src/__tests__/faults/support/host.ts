@@ -19,7 +19,7 @@ export const PRESEASON = season(2026, { rounds: 3 })
 export const ROUND = '2026-australia'
 export const AFTER_THE_RACE = '2026-03-08T12:00:00Z'
 
-export async function tempFolder({ onTestFinished }: TestContext) {
+async function tempFolder({ onTestFinished }: TestContext) {
   const folder = await mkdtemp(join(tmpdir(), 'f1w-host-'))
   onTestFinished(() => rm(folder, { recursive: true }))
   return folder
@@ -118,5 +118,5 @@ export async function createHost(
   return { env, feed, launch, start }
 }
 
-export type Host = Awaited<ReturnType<typeof createHost>>
+type Host = Awaited<ReturnType<typeof createHost>>
 export type Running = Awaited<ReturnType<Host['start']>>
