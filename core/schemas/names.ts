@@ -7,8 +7,10 @@ const HIDDEN = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}]/u
 // U+2800, the empty Braille cell, is a symbol that looks like a space.
 const BLANKS = /[\p{Zs}\u2800]+/gu
 const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u
-// The longest emoji takes 15 code units. Anything longer is a pile of accents.
+// The longest emoji takes 15 code units.
 const UNITS_PER_CHARACTER = 16
+// More marks than any script puts on one letter spill over the rows around it.
+const PILED_MARKS = /\p{M}{7}/u
 
 function nameSchema(min: number, max: number): z.ZodString {
   const lengthError = `Use ${min} to ${max} characters`
@@ -24,6 +26,10 @@ function nameSchema(min: number, max: number): z.ZodString {
       (name) => countGraphemes(name) >= min && countGraphemes(name) <= max,
       { error: lengthError, abort: true },
     )
+    .refine(
+      (name) => !PILED_MARKS.test(name),
+      'Use fewer accents on one letter',
+    )
     .refine((name) => VISIBLE.test(name), 'Use characters that can be seen')
 }
 
@@ -36,6 +42,8 @@ export function nameKey(name: string): string {
   return name
     .normalize('NFKC')
     .replace(JOINERS, '')
+    .replace(BLANKS, ' ')
+    .trim()
     .toLowerCase()
     .toUpperCase()
     .toLowerCase()
