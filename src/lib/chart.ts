@@ -7,8 +7,8 @@ export function axisTicks(values: readonly number[]): number[] {
   const high = Math.max(0, ...values)
   const step =
     ROUND_STEPS.find((size) => (high - low) / size <= MOST_STEPS) ?? 500
-  const first = Math.floor(low / step)
-  const last = Math.max(Math.ceil(high / step), first + 1)
+  const last = Math.ceil(high / step)
+  const first = Math.min(Math.floor(low / step), last - 1)
   return Array.from(
     { length: last - first + 1 },
     (_, index) => (first + index) * step,

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
+import { Platform } from 'react-native'
 
 import { font } from '@/constants/scales'
 import type { StackParams } from '@/lib/routes'
@@ -25,6 +26,7 @@ import { ManageGroupScreen } from '../screens/ManageGroupScreen'
 import { RenameGroupScreen } from '../screens/RenameGroupScreen'
 import { WidgetEditorScreen } from '../screens/WidgetEditorScreen'
 import { Tabs } from './Tabs'
+import { WebHeader } from './WebHeader'
 
 const { Navigator, Screen } = createNativeStackNavigator<StackParams>()
 
@@ -32,6 +34,10 @@ export function RootStack(): ReactNode {
   return (
     <Navigator
       screenOptions={{
+        header:
+          Platform.OS === 'web'
+            ? (props) => <WebHeader {...props} />
+            : undefined,
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
         headerTitleStyle: { fontFamily: font.heavy, fontSize: 18 },

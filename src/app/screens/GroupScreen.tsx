@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback } from 'react'
 
-import { EarlierSeasons } from '@/components/groups/table/EarlierSeasons'
 import { GroupPage } from '@/components/groups/GroupPage'
 import { GroupSeason } from '@/components/groups/table/GroupSeason'
 import { IconButton } from '@/components/ui/Button'
@@ -41,18 +40,13 @@ export function GroupScreen({
     <GroupPage wide queries={queries}>
       {({ group, rounds }) => (
         <>
-          <Header
-            title={season ? `${season} · ${group.name}` : group.name}
-            headerRight={actions}
+          <Header title={group.name} headerRight={actions} />
+          <GroupSeason
+            key={group.season}
+            group={group}
+            rounds={rounds}
+            onSeason={(season) => navigation.setParams({ season })}
           />
-          <GroupSeason group={group} rounds={rounds} />
-          {!season && (
-            <EarlierSeasons
-              onOpen={(year) =>
-                navigation.push('Group', { groupId, season: year })
-              }
-            />
-          )}
         </>
       )}
     </GroupPage>

@@ -54,9 +54,9 @@ export function Chip({
   spoken,
 }: ChipProps): ReactNode {
   const theme = useTheme()
-  const tone = selected ? 'onAccent' : 'ink'
+  const tone = selected ? 'card' : 'ink'
   const colors = selected
-    ? { backgroundColor: theme.accent, borderColor: theme.accent }
+    ? { backgroundColor: theme.ink, borderColor: theme.ink }
     : { backgroundColor: theme.card, borderColor: theme.line }
   return (
     <Touchable

@@ -32,6 +32,7 @@ export function Segments<Value extends string>({
       fontStyle={{ ...face, color: theme.muted }}
       activeFontStyle={{ ...face, color: theme.ink, fontWeight: 'normal' }}
       style={{ height: size.touch, borderRadius: radius.md }}
+      tabStyle={{ height: size.touch }}
       sliderStyle={{ borderRadius: radius.md - 2 }}
     />
   )

@@ -5,7 +5,7 @@ import { typeScale, type TypeVariant } from '@/constants/scales'
 import { useTheme } from '@/hooks/useTheme'
 
 export type Tone =
-  'ink' | 'muted' | 'accentInk' | 'onAccent' | 'good' | 'near' | 'bad'
+  'ink' | 'muted' | 'accentInk' | 'onAccent' | 'card' | 'good' | 'near' | 'bad'
 
 interface Props extends TextProps {
   variant?: TypeVariant
@@ -27,7 +27,7 @@ export function Text({
       {...rest}
       style={[
         typeScale[variant],
-        { color, textAlign: align, flexShrink: 1 },
+        { color, textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
     />

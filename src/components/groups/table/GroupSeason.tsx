@@ -5,10 +5,11 @@ import type { Round } from '@core/schemas/season'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactNode, useState } from 'react'
 
+import { SeasonChip } from '@/components/picks/SeasonChip'
 import { Button } from '@/components/ui/Button'
 import { Card, Section } from '@/components/ui/Card'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { Columns, Stack } from '@/components/ui/Layout'
+import { Columns, Row, Stack } from '@/components/ui/Layout'
 import { Segments } from '@/components/ui/Segments'
 import { Text } from '@/components/ui/Text'
 import { useIsTablet } from '@/hooks/useIsTablet'
@@ -26,12 +27,13 @@ import { ViewChips } from './ViewChips'
 interface Props {
   group: GroupDetail
   rounds: readonly Round[]
+  onSeason: (season: number) => void
 }
 
 const paneLabels = { table: 'Table', chart: 'Chart', rounds: 'Rounds' }
 
 /** One season of a group: its table, chart and rounds, for the rounds in view. */
-export function GroupSeason({ group, rounds }: Props): ReactNode {
+export function GroupSeason({ group, rounds, onSeason }: Props): ReactNode {
   const { navigate } = useNavigation()
   const myId = useUserId()
   const isTablet = useIsTablet()
@@ -55,9 +57,15 @@ export function GroupSeason({ group, rounds }: Props): ReactNode {
   const chips = hasScores && (
     <ViewChips group={group} rounds={rounds} view={view} onView={setView} />
   )
+  const seasons = group.season && (
+    <SeasonChip season={group.season} onChange={onSeason} />
+  )
   const table = (
     <Stack gap="sm">
-      {chips}
+      <Row style={{ justifyContent: 'space-between' }}>
+        {chips}
+        {isTablet && seasons}
+      </Row>
       <Text variant="label">{summary.filter(Boolean).join(' · ')}</Text>
       <GroupTable
         rows={rows}
@@ -139,7 +147,12 @@ export function GroupSeason({ group, rounds }: Props): ReactNode {
       {invite}
       {current}
       <Stack gap="sm">
-        <Segments labels={paneLabels} value={pane} onChange={setPane} />
+        <Row>
+          <Stack grow>
+            <Segments labels={paneLabels} value={pane} onChange={setPane} />
+          </Stack>
+          {seasons}
+        </Row>
         {pane === 'chart' && chips}
         {{ table, chart, rounds: past }[pane]}
       </Stack>

@@ -33,7 +33,7 @@ export function GroupTable({ rows, round, onChoose }: Props): ReactNode {
   const totalCell = [styles.figures, { width: 42 * fontScale }]
   const top = rows[0]?.points ?? 0
   return (
-    <ListCard>
+    <ListCard role="group" aria-label="Table">
       <Row aria-hidden style={styles.head}>
         <Stack style={rankCell}>
           <Heading text="#" />

@@ -29,7 +29,7 @@ export function ViewChips({ group, rounds, view, onView }: Props): ReactNode {
       wrap
       role="radiogroup"
       aria-label="Rounds to count"
-      style={{ rowGap: 0 }}
+      style={{ rowGap: 0, flexShrink: 1 }}
     >
       <Chip
         label="Season"

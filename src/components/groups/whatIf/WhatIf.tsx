@@ -8,7 +8,9 @@ import { type ReactNode, useState } from 'react'
 import { Card, Section } from '@/components/ui/Card'
 import { Badge } from '@/components/ui/Chip'
 import { Columns, Row } from '@/components/ui/Layout'
+import { Segments } from '@/components/ui/Segments'
 import { Text } from '@/components/ui/Text'
+import { useIsTablet } from '@/hooks/useIsTablet'
 import { useUserId } from '@/hooks/useScreenQuery'
 import { useTheme } from '@/hooks/useTheme'
 import { movementPhrase } from '@/lib/groups/phrases'
@@ -18,6 +20,8 @@ import { GroupTable } from '../table/GroupTable'
 import { BestCaseCard } from './BestCaseCard'
 import { ResultEditor } from './ResultEditor'
 
+const paneLabels = { table: 'Imagined table', best: 'Best case' }
+
 /** Everything here is worked out on the device, and nothing is saved. */
 export function WhatIf({
   firstRivalId,
@@ -26,6 +30,10 @@ export function WhatIf({
   const { group, round, entries, drivers } = props
   const myId = useUserId()
   const borderColor = useTheme().near
+  const isTablet = useIsTablet()
+  const [pane, setPane] = useState<keyof typeof paneLabels>(
+    firstRivalId ? 'best' : 'table',
+  )
   const [rivalId, setRivalId] = useState(firstRivalId)
   const [result, setResult] = useState((): Picks => {
     const [p1 = '', p2 = '', p3 = ''] = round.entryIds
@@ -71,31 +79,45 @@ export function WhatIf({
       )}
     </Card>
   )
-  return (
-    <Columns
-      first={
-        <>
-          {editor}
-          {me && rival && (
-            <BestCaseCard
-              {...props}
-              me={me}
-              rival={rival}
-              onRival={setRivalId}
-              onTry={setResult}
-            />
-          )}
-        </>
-      }
-      second={
-        <Section title="Imagined table">
-          <GroupTable
-            rows={table}
-            round={{ index, label: 'If' }}
-            onChoose={setRivalId}
-          />
-        </Section>
-      }
+  const best = me && rival && (
+    <BestCaseCard
+      {...props}
+      me={me}
+      rival={rival}
+      onRival={setRivalId}
+      onTry={(tried) => {
+        setResult(tried)
+        setPane('table')
+      }}
     />
+  )
+  const rows = (
+    <GroupTable
+      rows={table}
+      round={{ index, label: 'If' }}
+      onChoose={(userId) => {
+        setRivalId(userId)
+        setPane('best')
+      }}
+    />
+  )
+  if (isTablet || !best)
+    return (
+      <Columns
+        first={
+          <>
+            {editor}
+            {best}
+          </>
+        }
+        second={<Section title={paneLabels.table}>{rows}</Section>}
+      />
+    )
+  return (
+    <>
+      {editor}
+      <Segments labels={paneLabels} value={pane} onChange={setPane} />
+      {pane === 'table' ? rows : best}
+    </>
   )
 }

@@ -1,0 +1,31 @@
+import type { NativeStackHeaderProps } from '@react-navigation/native-stack'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { IconButton } from '@/components/ui/Button'
+import { Row, Stack } from '@/components/ui/Layout'
+import { Text } from '@/components/ui/Text'
+import { space } from '@/constants/scales'
+
+/** Phones draw their own header. The library's one for the web has a 30-point back button. */
+export function WebHeader({
+  navigation,
+  options,
+  route,
+}: NativeStackHeaderProps): ReactNode {
+  return (
+    <Row gap="xs" style={styles.bar}>
+      <IconButton label="Back" icon="arrow-back" onPress={navigation.goBack} />
+      <Stack grow>
+        <Text role="heading" variant="title" numberOfLines={1}>
+          {options.title ?? route.name}
+        </Text>
+      </Stack>
+      {options.headerRight?.({ canGoBack: true })}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 56, paddingHorizontal: space.xs },
+})
