@@ -1,0 +1,85 @@
+import { beforeAll, expect, test } from 'vitest'
+
+import { createClient, inProcess } from '../server/src/demo/client'
+import { formGroup, signUpAll, startSeason } from './groups/friends'
+import { button, continueAs, see, seeNo } from './support'
+
+let world
+beforeAll(async () => {
+  world = await startSeason()
+})
+
+const storedOn = (page) => page.evaluate(() => JSON.stringify(localStorage))
+
+test('a guest signs in with PKCE, chooses a name, renames and signs out', async () => {
+  const page = await world.open('/')
+  await button(page, 'Sign in to play').click()
+  await button(page, 'Sign in').click()
+  await page.waitForURL(/code_challenge_method=S256/)
+  await continueAs(page, 'first-timer')
+  await page.getByLabel('Display name').fill('  Zoë  ')
+  await button(page, 'Continue').click()
+  await see(page, 'My groups')
+  const { token } = JSON.parse(await page.evaluate(() => localStorage.session))
+  const api = createClient(inProcess(world.server.app), token)
+
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await button(page, /^Rename\s*Zoë/).click()
+  await page.getByLabel('Display name').fill('Zed')
+  await button(page, 'Save').click()
+  await button(page, /^Rename\s*Zed/).waitFor()
+  expect((await api.me()).displayName).toBe('Zed')
+
+  await button(page, 'Sign out').click()
+  await button(page, 'Sign in to play').waitFor()
+  await expect(api.me()).rejects.toMatchObject({ status: 401 })
+  await expect.poll(() => storedOn(page)).not.toMatch(/Zed|Zoë/)
+})
+
+test('an answer that does not match the request signs nobody in', async () => {
+  const page = await world.open('/sign-in')
+  await button(page, 'Sign in').click()
+  await page.waitForURL(/code_challenge/)
+  await page.goto('signed-in?code=abc&state=other')
+  await see(page, "Sign-in didn't finish")
+  expect(await page.evaluate(() => localStorage.session)).toBeUndefined()
+})
+
+test("a 401 signs out and clears the account's cached data", async () => {
+  const ada = await world.player('Ada')
+  await formGroup('Secret Society', [ada])
+  const page = await world.open('/groups', { as: ada })
+  await expect.poll(() => storedOn(page)).toContain('Secret Society')
+  await ada.api.signOut()
+  await button(page, 'Refresh').click()
+  await button(page, 'Sign in').waitFor()
+  await expect.poll(() => storedOn(page)).not.toMatch(/Secret Society|token/)
+})
+
+test('deleting an account offers a handover, and takes its other groups and its rank', async () => {
+  const [leaver, stayer] = await signUpAll(world, ['Leaver', 'Stayer'])
+  await formGroup('Doomed', [leaver, stayer])
+  await formGroup('Rescued', [leaver, stayer])
+  const theirs = await world.open('/leaderboard', { as: stayer })
+  await see(theirs, 'Leaver')
+
+  const page = await world.open('/settings', { as: leaver })
+  await button(page, 'Delete account').click()
+  await button(page, 'Hand over Rescued').click()
+  await button(page, 'Manage Stayer').click()
+  await button(page, 'Make owner').click()
+  await button(page, 'Hand over').click()
+  await see(page, 'Leave group')
+  await page.goBack()
+  await button(page, 'Delete my account').click()
+  await see(page, 'This also deletes Doomed for every member')
+  await button(page, 'Delete for good').click()
+  await see(page, 'Your account is deleted', 'Sign in to play')
+
+  await theirs.reload()
+  await see(theirs, 'Stayer')
+  await seeNo(theirs, 'Leaver')
+  await theirs.goto('groups')
+  await see(theirs, 'Rescued')
+  await seeNo(theirs, 'Doomed')
+})
