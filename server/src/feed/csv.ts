@@ -1,7 +1,12 @@
+import { isUtf8 } from 'node:buffer'
+
 import { parse } from 'csv-parse/sync'
 import type { z } from 'zod'
 
 import { FeedError } from './model'
+
+/** Over three times the longest file of 2026. */
+const MAX_ROWS = 100_000
 
 /**
  * The rows of a CSV file that `keep` wants, read by header and checked against
@@ -21,6 +26,7 @@ export function readCsv<Schema extends z.ZodObject>(
       columns = locateColumns(cells, schema)
       return
     }
+    if (line > MAX_ROWS) throw new Error(`it has more than ${MAX_ROWS} rows`)
     const raw: Record<string, string | undefined> = {}
     for (const [field, index] of columns) raw[field] = cells[index]?.trim()
     const { data, error } = schema.safeParse(raw)
@@ -35,7 +41,9 @@ export function readCsv<Schema extends z.ZodObject>(
   }
 
   try {
-    parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes), {
+    if (!isUtf8(bytes)) throw new Error('it is not UTF-8 text')
+    parse(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), {
+      bom: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       trim: true,
       skip_empty_lines: true,

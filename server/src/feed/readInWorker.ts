@@ -30,7 +30,7 @@ export async function readInWorker(
   const worker = new Worker(url, {
     execArgv,
     workerData: zip,
-    resourceLimits: { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 8 },
+    resourceLimits: { maxOldGenerationSizeMb: 64, maxYoungGenerationSizeMb: 4 },
   })
   const timeout = AbortSignal.timeout(TIME_LIMIT_MINUTES * MINUTE)
   try {

@@ -120,6 +120,7 @@ export interface Tables {
   results: Row<'races-race-results'>[]
   driverStandings: Row<'races-driver-standings'>[]
   teamStandings: Row<'races-constructor-standings'>[]
+  /** Each race's fastest, among others. */
   fastestLaps: Row<'races-fastest-laps'>[]
   entrants: Row<'seasons-entrants-drivers'>[]
   drivers: Row<'drivers'>[]
@@ -167,6 +168,17 @@ function lookup<Value extends { id: string }>(
   }
 }
 
+/** Passes over the laps that cannot be a record, which are most of the file. */
+function fastestSoFar(): (lap: Row<'races-fastest-laps'>) => boolean {
+  const best = new Map<string, number>()
+  return ({ timeMillis, ...lap }) => {
+    if (!timeMillis || timeMillis >= (best.get(raceKey(lap)) ?? Infinity))
+      return false
+    best.set(raceKey(lap), timeMillis)
+    return true
+  }
+}
+
 export function readTables(zip: Uint8Array): Tables {
   const files = unzipFiles(
     zip,
@@ -193,7 +205,7 @@ export function readTables(zip: Uint8Array): Tables {
     ),
     driverStandings: read('races-driver-standings', isPlayable),
     teamStandings: read('races-constructor-standings', isPlayable),
-    fastestLaps: read('races-fastest-laps'),
+    fastestLaps: read('races-fastest-laps', fastestSoFar()),
     entrants: read('seasons-entrants-drivers', isPlayable),
     drivers,
     driver: lookup('drivers', drivers),

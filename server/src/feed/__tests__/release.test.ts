@@ -250,6 +250,15 @@ describe('a bad release', () => {
     ['cut short', () => whole.slice(0, -200), /not a whole zip/],
     ['an HTML page', () => strToU8('<html>Sorry</html>'), /not a whole zip/],
     ['empty', () => new Uint8Array(), /not a whole zip/],
+    [
+      'not UTF-8',
+      () =>
+        zipSync({
+          ...unzipSync(whole),
+          'f1db-drivers.csv': Buffer.from('Pérez', 'latin1'),
+        }),
+      /drivers.csv: it is not UTF-8/,
+    ],
     ['one byte wrong', damaged, /f1db-races.csv is damaged/],
     [
       'huge once unzipped',

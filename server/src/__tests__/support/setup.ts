@@ -1,0 +1,12 @@
+import { vi } from 'vitest'
+
+// A thread takes ten times as long to start as a test's own release takes to read.
+vi.mock('../../feed/readInWorker', async (importOriginal) => {
+  const { readInWorker } =
+    await importOriginal<typeof import('../../feed/readInWorker')>()
+  const { readRelease } = await import('../../feed/release')
+  return {
+    readInWorker: async (zip: Uint8Array, signal: AbortSignal) =>
+      zip.length < 100_000 ? readRelease(zip) : readInWorker(zip, signal),
+  }
+})
