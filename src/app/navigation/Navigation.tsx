@@ -3,14 +3,16 @@ import {
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 
 import { useTheme } from '@/hooks/useTheme'
 
 import { linking } from './linking'
+import { NotificationTaps } from './NotificationTaps'
 import { RootStack } from './RootStack'
 
 export function Navigation(): ReactNode {
+  const [isReady, setReady] = useState(false)
   const { scheme, accentInk, ground, ink, line, accent } = useTheme()
   const theme: NavigationTheme = {
     ...DefaultTheme,
@@ -25,8 +27,13 @@ export function Navigation(): ReactNode {
     },
   }
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      onReady={() => setReady(true)}
+    >
       <RootStack />
+      {isReady && <NotificationTaps />}
     </NavigationContainer>
   )
 }

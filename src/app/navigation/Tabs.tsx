@@ -9,12 +9,10 @@ import { SettingsScreen } from '../screens/SettingsScreen'
 import { StandingsScreen } from '../screens/StandingsScreen'
 import { WidgetsScreen } from '../screens/WidgetsScreen'
 import { TabBar } from './TabBar'
-import { useNotificationTaps } from './useNotificationTaps'
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>()
 
 export function Tabs(): ReactNode {
-  useNotificationTaps()
   return (
     <Navigator
       initialRouteName="Predict"

@@ -5,11 +5,12 @@ import { push } from '@/lib/push'
 
 import { linking } from './linking'
 
-/** Follows the link of a tapped notification. Mounted once, inside a navigator. */
-export function useNotificationTaps(): void {
+/** Follows the link of a tapped notification. Mount it once navigation is ready, or a cold start's tap is lost. */
+export function NotificationTaps(): null {
   const linkTo = useLinkTo()
   useEffect(() => {
     const root = linking.config?.path
     return push.onOpen((path) => linkTo(root ? `/${root}/${path}` : `/${path}`))
   }, [linkTo])
+  return null
 }
