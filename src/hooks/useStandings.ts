@@ -8,7 +8,7 @@ import { request } from '@/lib/api/request'
 import { useScreenQuery } from './useScreenQuery'
 import { SEASON_STALE_TIME } from './useSeason'
 
-export function standingsQuery(kind: StandingKind): UseQueryOptions<Standings> {
+function standingsQuery(kind: StandingKind): UseQueryOptions<Standings> {
   return {
     queryKey: ['standings', kind],
     queryFn: async () => {

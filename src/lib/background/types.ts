@@ -1,3 +1,3 @@
-export type Job = () => Promise<unknown>
+type Job = () => Promise<unknown>
 
 export type RunInBackground = (jobs: readonly Job[]) => void
