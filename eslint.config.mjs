@@ -22,6 +22,11 @@ const zones = [
   { target: './core', from: ['./src', './server'] },
   { target: './src', from: './server' },
   { target: './server', from: './src' },
+  // The demo's sign-in believes everyone, so the real server must not reach it.
+  {
+    target: ['./server/src/!(demo)/**', './server/src/!(cli).ts'],
+    from: './server/src/demo',
+  },
 ]
 
 export default defineConfig([

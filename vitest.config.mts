@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 
@@ -6,6 +7,8 @@ export default defineConfig({
     alias: { '@core': fileURLToPath(new URL('core', import.meta.url)) },
   },
   test: {
+    // Two even on two cores, since tests often wait. Each may hold a database and a browser.
+    maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
     // Generous, since a database's cold start is slow on a busy machine.
     testTimeout: 90_000,
     hookTimeout: 90_000,

@@ -16,6 +16,8 @@ async function runVitest(
   postgres: string | undefined,
 ): Promise<void> {
   const cluster = postgres ? await startCluster(postgres) : undefined
+  // Ctrl+C ends the tests, and this process stays to remove the cluster.
+  process.on('SIGINT', () => {})
   try {
     await run(
       'vitest',
