@@ -38,7 +38,8 @@ export async function request<E extends Endpoint>(
   const { params, query, body } = (input ?? {}) as Partial<
     Record<Part, Record<string, string>>
   >
-  const session = endpoint.access === 'player' ? await loadSession() : null
+  // Sent on guest routes too, so that limits count the player and not their Wi-Fi.
+  const session = await loadSession()
   const response = await http
     .request({
       method: endpoint.method,
@@ -56,7 +57,8 @@ export async function request<E extends Endpoint>(
     .catch(() => Promise.reject(unavailable()))
 
   noteServerTime(String(response.headers[SERVER_TIME_HEADER]))
-  if (response.status === 401 && session) await endSession(session)
+  if (response.status === 401 && endpoint.access === 'player')
+    await endSession(session)
   if (response.status >= 300) {
     const refusal = errorSchema.safeParse(response.data).data
     throw refusal
