@@ -43,7 +43,7 @@ export function readRelease(zip: Uint8Array): Release {
   let grid: string[] = []
   for (const [year, calendar] of groupBy(races, (race) => race.year)) {
     const run = calendar.map(finishersOf).filter((rows) => rows.length > 0)
-    const season = seasonOf(tables, year, calendar, run.flat())
+    const season = readSeason(tables, year, calendar, run.flat())
     seasons.push(season)
 
     // Less than half a grid is a line-up or a classification still being entered.
@@ -102,7 +102,7 @@ function finalResult(rows: Finisher[]): FeedRound['result'] {
   return p1 && p2 && p3 && pole ? { p1, p2, p3, pole } : null
 }
 
-function seasonOf(
+function readSeason(
   tables: Tables,
   year: number,
   calendar: Race[],

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@core/time'
 
 import type { HeldRound } from './state'
-import { currentSeason, weekendOf } from './timeline'
+import { currentSeason, spanOf } from './timeline'
 
 const BUSY_INTERVAL = 10 * MINUTE
 const QUIET_INTERVAL = 6 * HOUR
@@ -13,7 +13,7 @@ const startOfDay = (ms: number) => Math.floor(ms / DAY) * DAY
 function isBusy(rounds: readonly HeldRound[], now: number): boolean {
   const season = currentSeason(rounds, now)
   return rounds.some((round) => {
-    const { start, end } = weekendOf(round)
+    const { start, end } = spanOf(round)
     if (round.cancelled || now < startOfDay(start)) return false
     const owed = round.season === season && !round.feed.result
     return owed || now < startOfDay(end) + DAY

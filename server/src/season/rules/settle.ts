@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 
 import { sameWeekend } from './identity'
-import type { HeldRound, RoundSources } from './state'
+import type { HeldRound, Override, RoundSources } from './state'
 
 /** Whether the round's picks have been shown. A lock that passes while it is cancelled shows none. */
 export function hasLocked(round: HeldRound, now: number): boolean {
@@ -28,14 +28,20 @@ export function settleRound(
   const passedLock =
     locked && now >= Date.parse(locked.locksAt) ? locked.locksAt : null
 
+  // The operator's lock was for the old weekend. Kept, it would shut the round on its return.
+  const { locksAt: ordered, ...withoutLock } = override
+  const isSpent = rescheduled && ordered && now >= Date.parse(ordered)
+  const inForce: Override = isSpent ? withoutLock : override
+
   const finalizedAt = isDeepStrictEqual(resultKeys, held?.resultKeys)
     ? (held?.finalizedAt ?? null)
     : resultKeys && new Date(now).toISOString()
 
   return {
     ...sources,
+    override: inForce,
     raceDate: held && cancelled ? held.raceDate : feed.facts.raceDate,
-    locksAt: override.locksAt ?? passedLock ?? feed.facts.locksAt,
+    locksAt: inForce.locksAt ?? passedLock ?? feed.facts.locksAt,
     closed: Boolean(result || (locked && (locked.closed || cancelled))),
     cancelled,
     entryKeys: override.entryKeys ?? feed.entryKeys,

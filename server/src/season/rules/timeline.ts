@@ -7,7 +7,7 @@ import type { HeldRound } from './state'
 const RESULT_PATIENCE = 7 * DAY
 
 /** From the first session to the flag. Without times, from Friday to the end of race day. */
-export function weekendOf(round: HeldRound): { start: number; end: number } {
+export function spanOf(round: HeldRound): { start: number; end: number } {
   const { sessions } = round.feed.facts
   const raceDay = Date.parse(round.raceDate)
   const lock = Date.parse(round.locksAt)
@@ -22,7 +22,7 @@ export function weekendOf(round: HeldRound): { start: number; end: number } {
 
 export function statusOf(round: HeldRound, now: number): Round['status'] {
   if (round.cancelled) return 'cancelled'
-  const { start, end } = weekendOf(round)
+  const { start, end } = spanOf(round)
   if (round.resultKeys || now >= end) return 'completed'
   return now >= start ? 'live' : 'scheduled'
 }
@@ -37,7 +37,7 @@ export function currentSeason(
       (round) =>
         !round.cancelled &&
         !round.resultKeys &&
-        now < weekendOf(round).end + RESULT_PATIENCE,
+        now < spanOf(round).end + RESULT_PATIENCE,
     ) ??
     // On a clock set before the release, every round may have its result already.
     rounds.find((round) => !round.cancelled && now < Date.parse(round.locksAt))

@@ -57,6 +57,13 @@ describe('a cancelled round that returns', () => {
     expect(game.round(JAPAN).locksAt).toBe('2026-10-03T00:00:00.000Z')
   })
 
+  it("drops an operator's lock that was meant for the old weekend", () => {
+    const game = startGame(base).override(JAPAN, { locksAt: LATER })
+    game.load(dropped).at('2026-07-01').load(inOctober)
+    expect(game.phase(JAPAN)).toBe('open')
+    expect(game.round(JAPAN).override).toEqual({})
+  })
+
   it('stays locked on the same weekend, if its picks had been shown', () => {
     const game = startGame(base).at(AFTER_LOCK).load(dropped).load(postponed)
     expect(game.phase(JAPAN)).toBe('locked')
