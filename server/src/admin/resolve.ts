@@ -1,6 +1,5 @@
 import { ApiError } from '../http/errors'
-import type { Catalog, CatalogRound } from '../season/catalog'
-import { seasonOf } from '../season/routes'
+import { type Catalog, type CatalogRound, seasonOf } from '../season/catalog'
 import { clockTimeSchema } from '../settings'
 
 const slugOf = (typed: string) =>

@@ -8,9 +8,9 @@ import {
   type CatalogRound,
   type Catalogs,
   phaseOf,
+  seasonOf,
 } from '../season/catalog'
 import { changeSeason } from '../season/change'
-import { seasonOf } from '../season/routes'
 import { applyOverride } from '../season/rules/overrides'
 import { mapSlots, type Override } from '../season/rules/state'
 import { driversView } from '../season/views/drivers'

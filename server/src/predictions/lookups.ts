@@ -2,8 +2,12 @@ import type { Picks } from '@core/schemas/predictions'
 import type { RaceResult } from '@core/schemas/season'
 
 import { ApiError } from '../http/errors'
-import type { Catalog, CatalogRound, DriverKeys } from '../season/catalog'
-import { seasonOf } from '../season/routes'
+import {
+  type Catalog,
+  type CatalogRound,
+  type DriverKeys,
+  seasonOf,
+} from '../season/catalog'
 
 export type ScoredRound = CatalogRound & { result: RaceResult }
 

@@ -2,6 +2,7 @@ import { type RoundPhase, roundPhase } from '@core/rounds'
 import type { RaceResult } from '@core/schemas/season'
 
 import { groupBy } from '../feed/collections'
+import { ApiError } from '../http/errors'
 import {
   byKey,
   found,
@@ -57,6 +58,20 @@ export function phaseOf(round: CatalogRound, now: number): RoundPhase {
   const { closed, cancelled, locksAt, result } = round
   const status = cancelled ? 'cancelled' : 'scheduled'
   return roundPhase({ status, locked: closed, locksAt, result }, now)
+}
+
+/** The season asked for, or else the current one. */
+export function seasonOf(
+  catalog: Catalog,
+  now: number,
+  asked?: number,
+): number {
+  const current = catalog.currentSeason(now)
+  if (current === null)
+    throw new ApiError('unavailable', 'The season has not been loaded yet')
+  if (asked !== undefined && !catalog.season(asked))
+    throw new ApiError('not_found', `No season ${asked}`)
+  return asked ?? current
 }
 
 export function buildCatalog(version: number, state: SeasonState): Catalog {

@@ -2,31 +2,12 @@ import { api } from '@core/api'
 
 import type { Context } from '../http/context'
 import { ApiError } from '../http/errors'
-import {
-  type Catalog,
-  type CatalogRound,
-  type Catalogs,
-  phaseOf,
-} from './catalog'
+import { type CatalogRound, type Catalogs, phaseOf, seasonOf } from './catalog'
 import { readFeedState } from './feedState'
 import { cachedReply } from './replies'
 import { driversView } from './views/drivers'
 import { momentOf, roundDetailView, roundView } from './views/rounds'
 import { standingsView } from './views/standings'
-
-/** The season asked for, or else the current one. */
-export function seasonOf(
-  catalog: Catalog,
-  now: number,
-  asked?: number,
-): number {
-  const current = catalog.currentSeason(now)
-  if (current === null)
-    throw new ApiError('unavailable', 'The season has not been loaded yet')
-  if (asked !== undefined && !catalog.season(asked))
-    throw new ApiError('not_found', `No season ${asked}`)
-  return asked ?? current
-}
 
 const momentsOf = (rounds: readonly CatalogRound[], now: number) =>
   JSON.stringify(rounds.map((round) => momentOf(round, now)))
