@@ -5,6 +5,7 @@ import { Checkout } from '@/components/premium/Checkout'
 import { Stack } from '@/components/ui/Layout'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
+import { PremiumSamples } from '@/components/widgets/PremiumSamples'
 import { useIsPremium } from '@/stores/premium'
 
 import type { ScreenProps } from '../navigation/types'
@@ -25,6 +26,7 @@ export function PremiumScreen({
         </Text>
       </Stack>
       <Benefits />
+      <PremiumSamples />
     </Screen>
   )
 }

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   custom: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: space.sm,
     marginLeft: -space.xs - 1,
   },
   label: { flexGrow: 1 },

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow'
 const benefits = [
   ['timer', 'Countdown widget', 'The time left until the next session'],
   ['color-palette', 'Any colour', 'For your widgets and for the app'],
-  ['albums', 'Unlimited styles', 'A different one for each widget you place'],
+  ['albums', 'Unlimited styles', 'One for each widget you place'],
   ['expand', 'Large next-race widget', 'The whole weekend, with dates'],
   ['trophy', 'Most wins', 'A second list for drivers and teams'],
 ] as const

@@ -75,7 +75,6 @@ export function nextRaceContent(
       textLine(flagOf(round.countryCode), 32),
       textLine(round.name, 22, { bold: true, lines: 2 }),
       textLine(round.circuitName, 13, { tone: 'muted' }),
-      textLine(' ', 8),
       ...inSlots(sessions, 5),
       textLine(
         after

@@ -34,14 +34,15 @@ function byWins(rows: StandingRow[]): Entry[] {
     .map((row) => ({ rank: rankAmong(wins, row.wins), row, figure: row.wins }))
 }
 
-function narrowRow({ rank, row, figure }: Entry, size: number): Line {
+function narrowRow({ rank, row, figure }: Entry, lastRank: number): Line {
+  const width = lastRank < 10 ? 8 : 15
   return {
     stretch: true,
     cells: [
-      words(`${rank}`, size - 1, { tone: 'muted', width: 16, right: true }),
+      words(`${rank}`, 11, { tone: 'muted', width, right: true }),
       { stripe: row.colorHex },
-      words(row.shortName, size, { bold: true, width: 'fill' }),
-      words(`${figure}`, size, { bold: true, tone: 'accentInk' }),
+      words(row.shortName, 12, { bold: true, width: 'fill' }),
+      words(`${figure}`, 12, { bold: true, tone: 'accentInk' }),
     ],
   }
 }
@@ -89,16 +90,18 @@ export function standingsContent(
       ? [entries.slice(0, half), entries.slice(half)]
       : [entries]
   const isWide = size !== 'small' && parts.length === 1
-  const toLine = (entry: Entry): Line =>
-    isWide
-      ? wideRow(entry, asideOf(entry.row, style.list))
-      : narrowRow(entry, 12)
+  const toLines = (part: Entry[]): Line[] =>
+    part.map((entry) =>
+      isWide
+        ? wideRow(entry, asideOf(entry.row, style.list))
+        : narrowRow(entry, part.at(-1)!.rank),
+    )
   return compose({
     title,
     path,
     note: size === 'small' ? `${season}` : `${season} · after round ${round}`,
     columns: parts.map((part) =>
-      inSlots(part.map(toLine), Math.max(half, FEWEST_SLOTS[size])),
+      inSlots(toLines(part), Math.max(half, FEWEST_SLOTS[size])),
     ),
   })
 }

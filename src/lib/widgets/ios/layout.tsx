@@ -24,6 +24,7 @@ import type { EntryProps } from './timeline'
  * Babel turns this function into a string, which the widget extension runs. It
  * can use its arguments and the names imported from @expo/ui, and nothing else:
  * no other module, and no syntax that needs a Babel helper, such as spread.
+ * Backslashes are lost on the way.
  */
 export function layout(
   props: EntryProps | Record<string, never>,
@@ -40,7 +41,7 @@ export function layout(
 
   const { metrics, styles, contents, clockOffset } = props
   const fold = (name: string): string =>
-    name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim()
+    name.normalize('NFKC').toLowerCase().replace(/ +/g, ' ').trim()
   const typed = fold(environment.configuration.style)
   const named = typed
     ? styles.find((each) => fold(each.name) === typed)
