@@ -19,7 +19,6 @@ export const groupChangeSchema = z
     (change) => Object.keys(change).length > 0,
     'Give a name, firstRoundId or ownerId',
   )
-export type GroupChange = z.infer<typeof groupChangeSchema>
 
 export const codeBodySchema = z.object({
   code: z

@@ -47,10 +47,12 @@ export function formatTimeLeft(milliseconds: number): string {
   return `${minutes}m ${Math.floor((left % MINUTE) / SECOND)}s`
 }
 
-/** For text that does not tick: "2d 5h", "5h 12m" or "13m". */
+/** For text that ticks by the minute: what a countdown shows during that minute. */
 export function formatMinutesLeft(milliseconds: number): string {
-  const wholeMinutes = Math.ceil(milliseconds / MINUTE) * MINUTE
-  return formatTimeLeft(wholeMinutes).replace(' 0s', '')
+  const minutes = Math.ceil(milliseconds / MINUTE) - 1
+  return minutes < 1
+    ? 'under a minute'
+    : formatTimeLeft(minutes * MINUTE).replace(' 0s', '')
 }
 
 export function formatSigned(value: number): string {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
+import { DemoInvitation } from '@/components/demo/DemoInvitation'
 import { Button } from '@/components/ui/Button'
 import { Card, Section } from '@/components/ui/Card'
 import { Loaded } from '@/components/ui/Loaded'
@@ -24,6 +25,7 @@ export function MyGroups(): ReactNode {
         />
       }
     >
+      <DemoInvitation />
       <Loaded bare queries={{ groups }} failure="Your groups didn't load">
         {({ groups }) =>
           groups.length > 0 ? (
