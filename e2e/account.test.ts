@@ -83,3 +83,33 @@ test('deleting an account offers a handover, and takes its other groups and its 
   await see(theirs, 'Rescued')
   await seeNo(theirs, 'Doomed')
 })
+
+test("an old tab's 401 leaves a newer sign-in alone", async () => {
+  const [old, fresh] = await signUpAll(world, ['Old tab', 'New tab'])
+  const page = await world.open('/groups', { as: old })
+  await see(page, 'No groups yet')
+  const session = JSON.stringify({ token: fresh.token, userId: fresh.userId })
+  await page.evaluate((value) => (localStorage.session = value), session)
+  await old.api.signOut()
+  await button(page, 'Refresh').click()
+  await button(page, 'Sign in').waitFor()
+  await page.reload()
+  await see(page, 'No groups yet')
+})
+
+test('a damaged cache costs one tap, and not the app', async () => {
+  const player = await world.player('Unlucky')
+  await formGroup('Still here', [player])
+  const page = await world.open('/groups', { as: player })
+  await expect.poll(() => storedOn(page)).toContain('Still here')
+  await page.addInitScript(() => {
+    localStorage['server-data'] = localStorage['server-data'].replaceAll(
+      'memberIds',
+      'lost',
+    )
+  })
+  await page.reload()
+  await see(page, 'Something went wrong')
+  await button(page, 'Try again').click()
+  await see(page, 'Still here')
+})

@@ -102,6 +102,8 @@ export async function screenshot(page: Page, name: string) {
   const folder = process.env.SCREENSHOTS
   if (!folder) return
   await page.evaluate(() => document.fonts.ready)
+  // Playwright stops CSS animations, and not those that scripts drive.
+  await page.waitForTimeout(400)
   const path = join(folder, `${name}.png`)
   await page.screenshot({ path, animations: 'disabled' })
 }

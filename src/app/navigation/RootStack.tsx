@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
 import { Platform } from 'react-native'
 
+import { Crashed } from '@/components/ui/Crashed'
 import { font } from '@/constants/scales'
 import type { StackParams } from '@/lib/routes'
 
@@ -33,6 +35,9 @@ const { Navigator, Screen } = createNativeStackNavigator<StackParams>()
 export function RootStack(): ReactNode {
   return (
     <Navigator
+      screenLayout={({ children }) => (
+        <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+      )}
       screenOptions={{
         header:
           Platform.OS === 'web'

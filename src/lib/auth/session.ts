@@ -32,7 +32,9 @@ export async function beginSession(session: Session): Promise<void> {
 
 /** Does nothing if another session has begun since, as a slow 401 may find. */
 export async function endSession(session: Session | null): Promise<void> {
-  if (sessionState.getState().session !== session) return
+  if (!session || sessionState.getState().session !== session) return
   sessionState.setState({ session: null })
-  await tokenStore.clear()
+  // Another browser tab may have stored a newer one.
+  if ((await tokenStore.read())?.includes(session.token))
+    await tokenStore.clear()
 }
