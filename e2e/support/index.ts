@@ -1,4 +1,5 @@
 export { cutApi, restoreApi, screenshot } from './browser'
+export { choose, picksOf, savedPicks, savePicks } from './picks'
 export { continueAs } from './signIn'
 export { button, see, seeNo, text } from './text'
 export { startDemoWorld, startWorld, type World } from './world'
