@@ -2,19 +2,29 @@ import { api } from '@core/api'
 import type { Picks, Prediction } from '@core/schemas/predictions'
 import type { Round } from '@core/schemas/season'
 import { MINUTE, SECOND } from '@core/time'
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
+import type {
+  QueryKey,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import { hasCode } from '@/lib/api/errors'
 import { request } from '@/lib/api/request'
 import { playerKey, queryClient } from '@/lib/cache/queryClient'
-import { type MyRound, presentRounds } from '@/lib/predict/myRounds'
+import { isOutdated, type MyRound, presentRounds } from '@/lib/predict/myRounds'
 import { setDraft, useDrafts } from '@/stores/drafts'
 
 import { usePlayerMutation, usePlayerQuery, useUserId } from './useScreenQuery'
 import { useServerNow } from './useServerNow'
 
 const PREDICTIONS = 'predictions'
+
+function reload(...keys: QueryKey[]): Promise<unknown> {
+  return Promise.all(
+    keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  )
+}
 
 export function useMyPredictions(): UseQueryResult<Prediction[]> {
   return usePlayerQuery([PREDICTIONS], () => request(api.myPredictions))
@@ -39,6 +49,15 @@ export function useMyRounds(
     for (const { round, draft } of mine)
       if (drafts?.[round.id] && !draft) setDraft(round.id)
   })
+
+  // The lock may have moved, or another device may have saved just before it.
+  const outdated = mine
+    .filter(isOutdated)
+    .map(({ round, state }) => round.id + state)
+    .join()
+  useEffect(() => {
+    if (outdated) void reload(['rounds'], playerKey(userId))
+  }, [outdated, userId])
   return mine
 }
 
@@ -52,11 +71,7 @@ export function useSavePicks(roundId: string): SavePicks {
     } catch (error) {
       // The cached round is out of date, so stay busy until the true one is known.
       if (hasCode(error, 'locked', 'cancelled', 'not_entered'))
-        await Promise.all(
-          ['rounds', 'drivers'].map((key) =>
-            queryClient.invalidateQueries({ queryKey: [key] }),
-          ),
-        )
+        await reload(['rounds'], ['drivers'])
       throw error
     }
   })

@@ -43,23 +43,22 @@ export function PredictEntryScreen({
   )
   // A save under way at the lock may still count, so wait for its answer.
   const isEditable = mine?.phase === 'open' || save.isPending
-  const isReady = mine && isPlayer && drivers.data && predictions.data
+  const saveBar = mine &&
+    isEditable &&
+    isPlayer &&
+    drivers.data &&
+    predictions.data && (
+      <SaveBar mine={mine} predictions={predictions.data} save={save} />
+    )
 
   return (
-    <Screen
-      wide={!isEditable}
-      footer={isReady && isEditable && <SaveBar mine={mine} save={save} />}
-    >
+    <Screen wide={!isEditable} footer={saveBar}>
       <AccountGate>
         {mine ? (
           <Loaded queries={{ predictions, rounds, drivers }}>
-            {({ drivers, predictions }) =>
+            {({ drivers }) =>
               isEditable ? (
-                <PicksEditor
-                  mine={mine}
-                  drivers={drivers}
-                  predictions={predictions}
-                />
+                <PicksEditor mine={mine} drivers={drivers} />
               ) : (
                 <ClosedRound mine={mine} drivers={drivers} />
               )

@@ -76,6 +76,8 @@ export function PlayerList({
         ListFooterComponent={footer}
         // It would follow a player who moves, and hide whoever passed them.
         maintainVisibleContentPosition={{ disabled: true }}
+        // Without it the web draws new rows only once scrolling stops.
+        scrollEventThrottle={16}
         onLoad={() => setDrawn(true)}
         refreshing={isRefreshing}
         onRefresh={async () => {

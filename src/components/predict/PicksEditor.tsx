@@ -1,23 +1,17 @@
-import type { Prediction, Slot } from '@core/schemas/predictions'
+import type { Slot } from '@core/schemas/predictions'
 import type { Driver } from '@core/schemas/season'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { DriverPicker } from '@/components/picks/DriverPicker'
-import { Chip } from '@/components/ui/Chip'
+import { Button } from '@/components/ui/Button'
 import { Countdown } from '@/components/ui/Countdown'
 import { Row, Stack } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
 import { size, space } from '@/constants/scales'
 import { findDriver, slotNames } from '@/lib/drivers'
 import { formatMoment } from '@/lib/format'
-import {
-  lastPicks,
-  movePlace,
-  reviewPicks,
-  samePicks,
-  slotsByDriver,
-} from '@/lib/predict/entry'
+import { movePlace, reviewPicks, slotsByDriver } from '@/lib/predict/entry'
 import type { MyRound } from '@/lib/predict/myRounds'
 import { setDraft } from '@/stores/drafts'
 
@@ -29,15 +23,13 @@ import { SlotCard, SlotLabel, type SlotProps } from './SlotCard'
 interface Props {
   mine: MyRound
   drivers: readonly Driver[]
-  predictions: readonly Prediction[]
 }
 
 /** The four slots of an open round. Every change goes into its draft. */
-export function PicksEditor({ mine, drivers, predictions }: Props): ReactNode {
+export function PicksEditor({ mine, drivers }: Props): ReactNode {
   const { round, draft, picks } = mine
   const [choosing, setChoosing] = useState<Slot>()
   const { faults } = reviewPicks(picks, round)
-  const last = lastPicks(predictions, round)
 
   function describe(slot: Slot): SlotProps {
     const id = picks[slot]
@@ -77,23 +69,15 @@ export function PicksEditor({ mine, drivers, predictions }: Props): ReactNode {
         </Text>
       </Stack>
       <Stack>
-        <Row wrap style={styles.shortcuts}>
-          {last && !samePicks(last, picks) && (
-            <Chip
-              label="Use my last picks"
-              icon="repeat"
-              onPress={() => setDraft(round.id, last)}
-            />
-          )}
-          {draft && (
-            <Chip
-              label="Discard changes"
-              icon="arrow-undo"
-              onPress={() => setDraft(round.id)}
-            />
-          )}
-        </Row>
         <ScoringRulesButton />
+        {draft && (
+          <Button
+            label="Discard changes"
+            look="quiet"
+            icon="arrow-undo-outline"
+            onPress={() => setDraft(round.id)}
+          />
+        )}
       </Stack>
       {choosing && (
         <DriverPicker
@@ -111,5 +95,4 @@ export function PicksEditor({ mine, drivers, predictions }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   underCard: { marginLeft: size.touch + space.sm },
-  shortcuts: { justifyContent: 'center', rowGap: 0 },
 })

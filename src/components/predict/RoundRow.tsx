@@ -14,7 +14,7 @@ import { StateBadge, stateLook } from './StateBadge'
 
 function detailOf({ round, phase, saved }: MyRound): string {
   if (phase === 'void') return 'Void · Cancelled'
-  if (phase === 'locked') return saved ? 'Awaiting the result' : 'No picks'
+  if (phase === 'locked') return saved ? 'No result yet' : 'No picks'
   const scored = saved ? 'Scored' : 'Missed'
   const note = phase === 'open' ? formatDate(round.raceDate) : scored
   return `Round ${round.number} · ${note}`

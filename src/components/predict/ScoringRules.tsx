@@ -52,7 +52,7 @@ export function ScoringRules(): ReactNode {
         ))}
       </ListCard>
       <Text variant="caption" tone="muted" align="center">
-        Picks lock when qualifying starts, and count in all of your groups.
+        Picks lock when qualifying starts.
       </Text>
     </>
   )
@@ -70,7 +70,7 @@ export function ScoringRulesButton(): ReactNode {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Sheet title={title} height="65%" onClose={() => setOpen(false)}>
+        <Sheet title={title} onClose={() => setOpen(false)}>
           <ScoringRules />
         </Sheet>
       )}

@@ -57,6 +57,13 @@ export function presentRounds(
   })
 }
 
+/** The clock has locked the round, or the server has scored it, since it was loaded. */
+export function isOutdated(mine: MyRound): boolean {
+  const { round, phase, saved, isOver, points } = mine
+  if (phase === 'locked' && !round.locked) return true
+  return saved !== undefined && saved.points !== (isOver ? points : null)
+}
+
 interface Agenda {
   /** Waiting for a result. */
   locked: MyRound[]
