@@ -89,7 +89,7 @@ test('a refund locks the extras once the app is online, and deletes no style', a
   await see(page, 'Another style of this widget has that name')
   await page.getByLabel('Style name').fill('Second')
   await button(page, 'Save style').click()
-  await see(drivers, 'Second', 'Drivers · wins')
+  await see(drivers, 'Second', /^Most wins$/)
 
   await refund('Refunded')
   await cutApi(page)
@@ -98,18 +98,18 @@ test('a refund locks the extras once the app is online, and deletes no style', a
   )
   await page.reload()
   await failed
-  await see(drivers, 'Drivers · wins')
+  await see(drivers, /^Most wins$/)
   expect(await band(page)).toBe(SKY)
 
   await restoreApi(page)
   await page.reload()
   await expect.poll(() => band(page)).toBe(ORANGE)
-  await seeNo(drivers, 'Drivers · wins')
+  await seeNo(drivers, /^Most wins$/)
   await button(drivers, /^Second.*Premium/).click()
   await restoreAs(page, 'Refunded')
   await see(page, 'That purchase is no longer active')
 
   await buyAs(page, 'Refunded')
-  await see(drivers, 'Second', 'Drivers · wins')
+  await see(drivers, 'Second', /^Most wins$/)
   expect(await band(page)).toBe(SKY)
 })

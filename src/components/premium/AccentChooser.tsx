@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   custom: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.xs,
     marginLeft: -space.xs - 1,
   },
   label: { flexGrow: 1 },

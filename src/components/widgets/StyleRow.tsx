@@ -5,7 +5,12 @@ import { PremiumBadge } from '@/components/premium/PremiumBadge'
 import { ListRow } from '@/components/ui/ListRow'
 import { radius } from '@/constants/scales'
 import { isStandings } from '@/lib/widgets/kinds'
-import { rowsName, themeNames, type WidgetStyle } from '@/lib/widgets/styles'
+import {
+  ALL_ROWS,
+  rowsName,
+  themeNames,
+  type WidgetStyle,
+} from '@/lib/widgets/styles'
 
 interface Props {
   look: WidgetStyle
@@ -24,7 +29,7 @@ export function StyleRow({
   const detail = [
     isDefault && 'Default',
     themeNames[theme],
-    isStandings(kind) && rowsName(rows),
+    isStandings(kind) && (rows === ALL_ROWS ? 'All rows' : rowsName(rows)),
     list === 'wins' && 'Most wins',
   ]
     .filter(Boolean)

@@ -53,7 +53,7 @@ describe('standings', () => {
 
   test('most wins lists only winners, and equals share a rank', () => {
     expect(shown('drivers', 'small', { list: 'wins' }).spoken).toBe(
-      'Drivers · wins. 2026. 1 Verstappen 3. 2 Norris 1. 2 Russell 1',
+      'Most wins. 2026. 1 Verstappen 3. 2 Norris 1. 2 Russell 1',
     )
   })
 })
@@ -115,7 +115,7 @@ test('without Premium a custom accent and most wins are set aside', () => {
   const free = presentPlaced(state({ styles, premium: false }), widget, NOW)
   expect([paid.colors.light.accent, paid.content.title]).toEqual([
     '#123456',
-    'Drivers · wins',
+    'Most wins',
   ])
   expect([free.colors.light.accent, free.content.title]).toEqual([
     accents[0].hex,

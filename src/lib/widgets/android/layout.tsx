@@ -30,7 +30,7 @@ export function kindOf({ widgetName }: WidgetInfo): WidgetKind {
   return widgetKinds.find((kind) => kindFacts[kind].nativeName === widgetName)!
 }
 
-export function sizeOf({ width, height }: WidgetInfo): WidgetSize {
+function sizeOf({ width, height }: WidgetInfo): WidgetSize {
   if (width < WIDE_FROM) return 'small'
   return height < TALL_FROM ? 'medium' : 'large'
 }

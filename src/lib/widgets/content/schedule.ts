@@ -25,12 +25,16 @@ function coarseTimeLeft(left: number): string {
 }
 
 function narrowRow(session: Session, tone: Words['tone']): Line {
-  const name = session.name.replace('Sprint Qualifying', 'Sprint Q')
+  // Short enough to stand beside a 12-hour time on a small phone.
+  const name = session.name
+    .replace('Practice ', 'FP')
+    .replace('Sprint Qualifying', 'Sprint Q')
+    .replace('Qualifying', 'Quali')
   const time = session.startsAt ? formatWeekdayTime(session.startsAt) : 'TBC'
   return {
     stretch: true,
     cells: [
-      words(name, 12, { tone, bold: true, width: 'fill' }),
+      words(name, 11, { tone, bold: true, width: 'fill' }),
       words(time, 11, { tone }),
     ],
   }

@@ -77,7 +77,7 @@ export function standingsContent(
   { title: name, path }: { title: string; path: string },
 ): Content {
   const isWins = style.list === 'wins'
-  const title = isWins ? `${name} · wins` : name
+  const title = isWins ? 'Most wins' : name
   const entries = (isWins ? byWins(rows) : byPoints(rows)).slice(
     0,
     Math.min(style.rows, rowLimits[style.kind][size]),
