@@ -30,6 +30,7 @@ export function useLeaderboard(
   return usePlayerQuery(
     [LEADERBOARD, scope, season, page],
     () => request(api.leaderboard, { query: { scope, season, page } }),
-    { placeholderData: keepPreviousData },
+    // Every turn reads afresh, so a cached page never outlasts a newer neighbour.
+    { placeholderData: keepPreviousData, staleTime: 0 },
   )
 }

@@ -46,7 +46,10 @@ export function useUserId(): string | undefined {
 export function usePlayerQuery<T>(
   key: QueryKey,
   load: () => Promise<T>,
-  options?: Pick<UseQueryOptions<T>, 'refetchInterval' | 'placeholderData'>,
+  options?: Pick<
+    UseQueryOptions<T>,
+    'refetchInterval' | 'placeholderData' | 'staleTime'
+  >,
 ): UseQueryResult<T> {
   const userId = useUserId()
   return useScreenQuery({
