@@ -1,11 +1,10 @@
 import { beforeAll, describe, expect, test } from 'vitest'
 
 import { dropRound, season } from '../../server/src/demo/release'
-import { button, cutApi, see, seeNo } from '../support'
+import { button, cutApi, picksOf, see, seeNo } from '../support'
 import {
   clipboardOf,
   pickRound,
-  picks,
   ranksOn,
   RESULT,
   startFourFriends,
@@ -221,7 +220,7 @@ describe('through the next weekend', () => {
     await see(await open('/rounds/2026-miami/what-if'), 'The real result is in')
     const page = await open()
     await expect.poll(() => ranksOn(page)).toContain('2nd Ada (you) 39')
-    await world.finish('2026-miami', picks('ANT RUS LEC RUS'))
+    await world.finish('2026-miami', picksOf('ANT RUS LEC RUS'))
     await button(page, 'Refresh').click()
     await expect.poll(() => ranksOn(page)).toContain('1st Ada (you) 50')
   })
