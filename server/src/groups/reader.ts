@@ -2,7 +2,6 @@ import { LRUCache } from 'lru-cache'
 
 import type { Db } from '../db/database'
 import type { Caller } from '../http/route'
-import { createReadPicks, type ReadPicks } from '../predictions/read'
 import type { Catalog } from '../season/catalog'
 import { noSuchGroup } from './errors'
 import { createRosterQueries, type Roster, type Stamp } from './rosters'
@@ -10,17 +9,16 @@ import {
   countedRounds,
   type GroupSeason,
   readGroupSeason,
-  readScorecards,
   type SeasonTotal,
   seasonTotal,
-} from './scorecards'
+} from './groupSeason'
+import { createReadScorecards } from './scorecards'
 
 /** Memory is counted in members, of about 1 kB each. */
 const HELD_MEMBERS = 30_000
 const GROUP_OVERHEAD = 3
 
 export interface GroupReader {
-  readPicks: ReadPicks
   /** Refuses anyone but a member. */
   open(groupId: string, caller: Caller): Promise<Roster>
   groupsOf(caller: Caller): Promise<Roster[]>
@@ -43,7 +41,7 @@ export interface GroupReader {
  */
 export function createGroupReader(db: Db): GroupReader {
   const queries = createRosterQueries(db)
-  const readPicks = createReadPicks(db)
+  const readScorecards = createReadScorecards(db)
   const heldRoster = createMemo<Roster>(({ members }) => members.length)
   const heldSeason = createMemo<GroupSeason>(({ totals }) => totals.length)
 
@@ -60,8 +58,6 @@ export function createGroupReader(db: Db): GroupReader {
   }
 
   const reader: GroupReader = {
-    readPicks,
-
     async open(groupId, caller) {
       const stamp = await queries.stampOf(groupId)
       const roster = stamp && (await rosterFor(stamp, caller))
@@ -78,7 +74,7 @@ export function createGroupReader(db: Db): GroupReader {
     seasonOf: (roster, catalog, season) =>
       heldSeason(
         `${roster.key} ${roster.version} ${catalog.version} ${season}`,
-        () => readGroupSeason(readPicks, catalog, roster, season),
+        () => readGroupSeason(readScorecards, catalog, roster, season),
       ),
 
     async friendsOf(caller, catalog, season) {
@@ -88,7 +84,7 @@ export function createGroupReader(db: Db): GroupReader {
       if (rosters.length === 0) {
         const { scored } = countedRounds(catalog, season, null)
         const alone = [{ key, userId, displayName }]
-        const cards = await readScorecards(readPicks, catalog, alone, scored)
+        const cards = await readScorecards(alone, scored)
         return cards.map(seasonTotal)
       }
       const seasons = await Promise.all(

@@ -51,11 +51,11 @@ export function createRosterQueries(db: Db): RosterQueries {
         (select id from players where key = g.owner_key) as "ownerId",
         (select id from rounds where key = g.first_round_key) as "firstRoundId",
         (
-          select json_agg(
-            json_build_object('key', p.key, 'userId', p.id, 'displayName', p.display_name)
-            order by p.key)
-          from memberships m join players p on p.key = m.player_key
-          where m.group_key = g.key
+          select json_agg(member) from (
+            select key, id as "userId", display_name as "displayName" from players
+            where key = any(array(select player_key from memberships where group_key = g.key))
+            order by key
+          ) member
         ) as members
       from groups g where g.key = ${sql.placeholder('groupKey')}`,
   )

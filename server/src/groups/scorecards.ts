@@ -1,95 +1,61 @@
-import { buildTable, placeOf, type RoundRange } from '@core/groups/table'
-import type { Contender } from '@core/ranks'
-import type {
-  Group,
-  GroupDetail,
-  Place,
-  Player,
-  Scorecard,
-} from '@core/schemas/groups'
-import { perfectPicks, scorePicks } from '@core/scoring'
+import type { Scorecard } from '@core/schemas/groups'
+import { slots } from '@core/schemas/predictions'
+import { sql } from 'drizzle-orm'
 
-import { Serialized } from '../http/route'
-import { calendarOf, isScored, type ScoredRound } from '../predictions/lookups'
-import type { ReadPicks } from '../predictions/read'
-import type { Catalog } from '../season/catalog'
-import type { Member, Roster } from './rosters'
+import { type Db, prepared } from '../db/database'
+import { bySlot, type ScoredRound } from '../predictions/lookups'
+import { exactPicksSql, pointsSql } from '../ranking/points'
+import type { Member } from './rosters'
 
-/** Over the whole season, whatever a group's first round. */
-export type SeasonTotal = Player & Contender
-
-/** All that is served of a group's season. */
-export interface GroupSeason {
-  detail: Serialized<GroupDetail>
-  places: Map<string, Place>
-  totals: SeasonTotal[]
-}
-
-/** A season's scored rounds, and the range of them that the group counts. */
-export function countedRounds(
-  catalog: Catalog,
-  season: number | null,
-  firstRoundId: Group['firstRoundId'],
-): { scored: ScoredRound[]; range: RoundRange } {
-  const calendar = calendarOf(catalog, season)
-  const firstRound = firstRoundId ? catalog.round(firstRoundId) : undefined
-  const first = calendar.findIndex(({ key }) => key === firstRound?.key)
-  const scored = calendar.filter(isScored)
-  const from = calendar.slice(0, Math.max(first, 0)).filter(isScored).length
-  return { scored, range: { from, to: scored.length } }
-}
-
-/** The picks of a scored round never change, so these are true to `catalog` whenever they are read. */
-export async function readScorecards(
-  readPicks: ReadPicks,
-  catalog: Catalog,
+/**
+ * Scores against the results of these rounds, not the database's. The picks of
+ * a scored round never change, so a rescore meanwhile cannot mix into the cards.
+ */
+export type ReadScorecards = (
   members: readonly Member[],
   scored: readonly ScoredRound[],
-): Promise<Scorecard[]> {
-  const results = scored.map(({ result }) => perfectPicks(result))
-  const picked = await readPicks(catalog, members, scored)
-  return members.map(({ key, userId, displayName }, member) => {
-    const rounds = picked[member]!.map(
-      (picks, round) => picks && scorePicks(picks, results[round]!),
-    )
-    return {
-      userId,
-      displayName,
-      seniority: key,
-      scores: rounds.map((score) => score?.points ?? null),
-      exacts: rounds.map((score) => score?.exactPicks ?? 0),
-    }
-  })
-}
+) => Promise<Scorecard[]>
 
-export function seasonTotal(card: Scorecard): SeasonTotal {
-  const { userId, displayName, seniority, scores, exacts } = card
-  const points = sum(scores)
-  return { userId, displayName, seniority, points, exactPicks: sum(exacts) }
-}
+const results = ['round', ...slots].map(
+  (column) => sql`${sql.placeholder(column)}::smallint[]`,
+)
 
-function sum(values: (number | null)[]): number {
-  return values.reduce<number>((total, value) => total + (value ?? 0), 0)
-}
+// A score travels as one number, which costs a fraction of a row or an array:
+// 2312 is the 2nd round, with 3 exact picks and 12 points.
+const SCORES = sql`
+  select p.player_key as key, array_to_json(array_agg(
+    r.place::int * 1000 + ${exactPicksSql('p', 'r')} * 100 + ${pointsSql('p', 'r')})) as packed
+  from (
+    select player_key, round_key, p1, p2, p3, pole from predictions
+    where player_key = any(${sql.placeholder('players')}::int[]) offset 0
+  ) p
+  join unnest(${sql.join(results, sql`, `)})
+    with ordinality r (round_key, p1, p2, p3, pole, place) using (round_key)
+  group by p.player_key`
 
-export async function readGroupSeason(
-  readPicks: ReadPicks,
-  catalog: Catalog,
-  { group, members }: Roster,
-  season: number | null,
-): Promise<GroupSeason> {
-  const { scored, range } = countedRounds(catalog, season, group.firstRoundId)
-  const cards = await readScorecards(readPicks, catalog, members, scored)
-  const rows = buildTable(cards, range)
-  return {
-    detail: new Serialized({
-      ...group,
-      season,
-      scoredRoundIds: scored.map(({ id }) => id),
-      countsFrom: range.from,
-      rows,
-    }),
-    places: new Map(rows.map((row) => [row.userId, placeOf(rows, row, range)])),
-    totals: cards.map(seasonTotal),
+export function createReadScorecards(db: Db): ReadScorecards {
+  const select = prepared<{ key: number; packed: number[] }>(
+    db,
+    'scores',
+    SCORES,
+  )
+
+  return async (members, scored) => {
+    const rows = await select({
+      players: members.map(({ key }) => key),
+      round: scored.map(({ key }) => key),
+      ...bySlot(scored.map(({ resultKeys }) => resultKeys!)),
+    })
+    const packedOf = new Map(rows.map(({ key, packed }) => [key, packed]))
+    return members.map(({ key, userId, displayName }) => {
+      const scores = scored.map<number | null>(() => null)
+      const exacts = scored.map(() => 0)
+      for (const score of packedOf.get(key) ?? []) {
+        const round = Math.floor(score / 1000) - 1
+        exacts[round] = Math.floor(score / 100) % 10
+        scores[round] = score % 100
+      }
+      return { userId, displayName, seniority: key, scores, exacts }
+    })
   }
 }

@@ -8,11 +8,12 @@ import type { Context } from '../http/context'
 import { ApiError } from '../http/errors'
 import { calendarOf, roundAsked, seasonAsked } from '../predictions/lookups'
 import { roundPoints } from '../predictions/points'
+import { createReadPicks } from '../predictions/read'
 import { type Catalogs, phaseOf } from '../season/catalog'
 import { noSuchMember } from './errors'
 import type { GroupReader } from './reader'
 import type { Member, Roster } from './rosters'
-import { countedRounds } from './scorecards'
+import { countedRounds } from './groupSeason'
 
 const COUNT_PICKED = sql`
   select m.group_key as key, count(*)::int as picked
@@ -27,6 +28,7 @@ export function groupViewRoutes(
   catalogs: Catalogs,
   groups: GroupReader,
 ): void {
+  const readPicks = createReadPicks(db)
   const countPicked = prepared<{ key: number; picked: number }>(
     db,
     'picked',
@@ -70,7 +72,7 @@ export function groupViewRoutes(
     const phase = phaseOf(round, clock.now())
     const isShown = phase === 'locked' || phase === 'scored'
 
-    const picked = await groups.readPicks(catalog, members, [round])
+    const picked = await readPicks(catalog, members, [round])
     const rows = members.map((member, index) => {
       const picks = picked[index]![0] ?? null
       return {
@@ -96,7 +98,7 @@ export function groupViewRoutes(
     const { firstRoundId } = roster.group
     const { scored, range } = countedRounds(catalog, season, firstRoundId)
     const rounds = scored.slice(range.from)
-    const [mine, theirs] = await groups.readPicks(catalog, [me, friend], rounds)
+    const [mine, theirs] = await readPicks(catalog, [me, friend], rounds)
     const meetings = rounds.map(({ result }, round) => ({
       result,
       mine: mine![round] ?? null,

@@ -1,4 +1,4 @@
-import type { Picks } from '@core/schemas/predictions'
+import type { Picks, Slot } from '@core/schemas/predictions'
 import type { RaceResult } from '@core/schemas/season'
 
 import { ApiError } from '../http/errors'
@@ -49,5 +49,16 @@ export function toPicks(catalog: Catalog, keys: DriverKeys): Picks {
     p2: catalog.driverId(keys.p2),
     p3: catalog.driverId(keys.p3),
     pole: catalog.driverId(keys.pole),
+  }
+}
+
+/** As four columns, for a statement to unnest. */
+export function bySlot(rows: readonly DriverKeys[]): Record<Slot, number[]> {
+  const column = (slot: Slot): number[] => rows.map((row) => row[slot])
+  return {
+    p1: column('p1'),
+    p2: column('p2'),
+    p3: column('p3'),
+    pole: column('pole'),
   }
 }

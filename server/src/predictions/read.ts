@@ -8,7 +8,7 @@ import { toPicks } from './lookups'
 type Saved = [round: number, p1: number, p2: number, p3: number, pole: number]
 
 /** For each player, in order, their picks of each round, in order. Null where there are none. */
-export type ReadPicks = (
+type ReadPicks = (
   catalog: Catalog,
   players: readonly { key: number }[],
   rounds: readonly CatalogRound[],

@@ -5,6 +5,7 @@ import type { Clock } from '../clock'
 import { batched } from '../db/batched'
 import { type Db, prepared } from '../db/database'
 import type { DriverKeys } from '../season/catalog'
+import { bySlot } from './lookups'
 
 interface Save extends DriverKeys {
   playerKey: number
@@ -58,9 +59,7 @@ export function createSavePicks(db: Db, clock: Clock): SavePicks {
       roundKey,
       now,
       players: saves.map(({ playerKey }) => playerKey),
-      ...Object.fromEntries(
-        slots.map((slot) => [slot, saves.map((save) => save[slot])]),
-      ),
+      ...bySlot(saves),
     })
     const accepted = new Set(rows.map(({ index }) => index))
     return saves.map((_, index) => (accepted.has(index) ? now : undefined))

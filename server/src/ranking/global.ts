@@ -7,6 +7,7 @@ import { type Db, prepared } from '../db/database'
 import { pointsSql } from './points'
 
 // Each reply is one statement, so it never mixes two rescores.
+// `offset 0` keeps a subquery as written: one index look-up, at any number of players.
 
 const season = sql`${sql.placeholder('season')}::smallint`
 const from = sql`${sql.placeholder('from')}::int`
@@ -33,16 +34,16 @@ const ME = sql`
   where me.key = ${sql.placeholder('playerKey')}`
 
 const PAGE = sql`
-  select b.ahead, place, b.points, ${rankOf(sql`b.points`)} as rank, player.*
+  select b.ahead, place, b.points, tie.rank, player.*
   from ranking_blocks b,
+    lateral (select ${rankOf(sql`b.points`)} as rank offset 0) tie,
     unnest(b.player_keys[${from} - b.ahead + 1 : ${to} - b.ahead])
       with ordinality listed (key, place),
     lateral (select id, display_name from players where key = listed.key offset 0) player
   where b.season = ${season} and b.ahead < ${to} and b.ahead >= (
     select max(ahead) from ranking_blocks where season = ${season} and ahead <= ${from})`
 
-const ROW = sql`json_build_object(
-  'rank', rank, 'userId', id, 'displayName', display_name, 'points', points)`
+const ROW = sql`rank, id as "userId", display_name as "displayName", points`
 
 /** `season` is null until a release has loaded, here and below. */
 export function createReadUser(
@@ -80,8 +81,11 @@ export function createReadLeaderboard(
           select ahead + size from ranking_blocks
           where season = ${season} order by ahead desc limit 1
         ), 0) as players,
-        (select coalesce(json_agg(${ROW} order by ahead, place), '[]') from (${PAGE}) page) as rows,
-        (select ${ROW} from (${ME}) me where rank is not null) as me`,
+        (
+          select coalesce(json_agg(listed), '[]')
+          from (select ${ROW} from (${PAGE}) page order by ahead, place) listed
+        ) as rows,
+        (select to_json(mine) from (select ${ROW} from (${ME} offset 0) me) mine where rank is not null) as me`,
   )
   return async (playerKey, season, page) => {
     const from = (page - 1) * LEADERBOARD_PAGE_SIZE

@@ -2,7 +2,7 @@ import { podiumSlots, slots } from '@core/schemas/predictions'
 import { POINTS } from '@core/scoring'
 import { type SQL, sql } from 'drizzle-orm'
 
-// core's scoring as SQL, for the global ranking. Both arguments are aliases of
+// core's scoring as SQL, for many players at once. Both arguments are aliases of
 // rows with the columns p1, p2, p3 and pole. A test holds the two forms equal.
 
 export function pointsSql(picks: string, result: string): SQL {

@@ -4,7 +4,7 @@ import { rankContenders } from '@core/ranks'
 import type { Leaderboard } from '@core/schemas/ranking'
 
 import type { GroupReader } from '../groups/reader'
-import type { SeasonTotal } from '../groups/scorecards'
+import type { SeasonTotal } from '../groups/groupSeason'
 import type { Context } from '../http/context'
 import { seasonAsked } from '../predictions/lookups'
 import type { Catalogs } from '../season/catalog'

@@ -1,0 +1,71 @@
+import { buildTable, placeOf, type RoundRange } from '@core/groups/table'
+import type { Contender } from '@core/ranks'
+import type {
+  Group,
+  GroupDetail,
+  Place,
+  Player,
+  Scorecard,
+} from '@core/schemas/groups'
+
+import { Serialized } from '../http/route'
+import { calendarOf, isScored, type ScoredRound } from '../predictions/lookups'
+import type { Catalog } from '../season/catalog'
+import type { Roster } from './rosters'
+import type { ReadScorecards } from './scorecards'
+
+/** Over the whole season, whatever a group's first round. */
+export type SeasonTotal = Player & Contender
+
+/** All that is served of a group's season. */
+export interface GroupSeason {
+  detail: Serialized<GroupDetail>
+  places: Map<string, Place>
+  totals: SeasonTotal[]
+}
+
+/** A season's scored rounds, and the range of them that the group counts. */
+export function countedRounds(
+  catalog: Catalog,
+  season: number | null,
+  firstRoundId: Group['firstRoundId'],
+): { scored: ScoredRound[]; range: RoundRange } {
+  const calendar = calendarOf(catalog, season)
+  const firstRound = firstRoundId ? catalog.round(firstRoundId) : undefined
+  const first = calendar.findIndex(({ key }) => key === firstRound?.key)
+  const scored = calendar.filter(isScored)
+  const from = calendar.slice(0, Math.max(first, 0)).filter(isScored).length
+  return { scored, range: { from, to: scored.length } }
+}
+
+export function seasonTotal(card: Scorecard): SeasonTotal {
+  const { userId, displayName, seniority, scores, exacts } = card
+  const points = sum(scores)
+  return { userId, displayName, seniority, points, exactPicks: sum(exacts) }
+}
+
+function sum(values: (number | null)[]): number {
+  return values.reduce<number>((total, value) => total + (value ?? 0), 0)
+}
+
+export async function readGroupSeason(
+  readScorecards: ReadScorecards,
+  catalog: Catalog,
+  { group, members }: Roster,
+  season: number | null,
+): Promise<GroupSeason> {
+  const { scored, range } = countedRounds(catalog, season, group.firstRoundId)
+  const cards = await readScorecards(members, scored)
+  const rows = buildTable(cards, range)
+  return {
+    detail: new Serialized({
+      ...group,
+      season,
+      scoredRoundIds: scored.map(({ id }) => id),
+      countsFrom: range.from,
+      rows,
+    }),
+    places: new Map(rows.map((row) => [row.userId, placeOf(rows, row, range)])),
+    totals: cards.map(seasonTotal),
+  }
+}
