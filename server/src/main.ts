@@ -1,7 +1,12 @@
+import { SECOND } from '@core/time'
+
 import { buildServer } from './app'
 import { createClock } from './clock'
 import { openDatabase } from './db/open'
 import { readSettings } from './settings'
+
+/** How long requests under way have to finish at shutdown. */
+const GRACE = 5 * SECOND
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env)
@@ -19,6 +24,8 @@ async function serve(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => {
       stopping ??= app.close().then(close)
+      // A connection that has sent nothing yet is not idle to Node, and would hold the server open.
+      setTimeout(() => app.server.closeAllConnections(), GRACE).unref()
     })
 }
 

@@ -48,7 +48,7 @@ async function emptyTables(db: Db) {
   await db.insert(gameState).values({})
 }
 
-export function describeOn(
+function describeOn(
   kind: TestDatabase['kind'],
   title: string,
   suite: (database: TestDatabase) => void,
