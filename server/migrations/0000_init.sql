@@ -46,7 +46,8 @@ CREATE TABLE "predictions" (
 	"p1" smallint NOT NULL,
 	"p2" smallint NOT NULL,
 	"p3" smallint NOT NULL,
-	"pole" smallint NOT NULL
+	"pole" smallint NOT NULL,
+	CONSTRAINT "predictions_pkey" PRIMARY KEY("round_key","player_key")
 );
 --> statement-breakpoint
 CREATE TABLE "counted_results" (
@@ -150,7 +151,6 @@ CREATE INDEX "sessions_by_player" ON "sessions" USING btree ("player_key");--> s
 CREATE INDEX "groups_by_owner" ON "groups" USING btree ("owner_key");--> statement-breakpoint
 CREATE INDEX "memberships_by_player" ON "memberships" USING btree ("player_key");--> statement-breakpoint
 CREATE INDEX "removals_by_player" ON "removals" USING btree ("player_key");--> statement-breakpoint
-CREATE UNIQUE INDEX "predictions_by_player" ON "predictions" USING btree ("player_key","round_key");--> statement-breakpoint
-CREATE INDEX "predictions_by_round" ON "predictions" USING btree ("round_key");--> statement-breakpoint
+CREATE INDEX "picks_by_player" ON "predictions" USING btree ("player_key","round_key","p1","p2","p3","pole");--> statement-breakpoint
 CREATE INDEX "ranking_by_position" ON "ranking_blocks" USING btree ("season","ahead");--> statement-breakpoint
 CREATE INDEX "ranking_by_points" ON "ranking_blocks" USING btree ("season","points","ahead");
