@@ -278,3 +278,14 @@ export const api = {
     reply: demoSchema,
   },
 } as const satisfies Record<string, Endpoint>
+
+/** An endpoint's address with its parameters filled in. */
+export function pathOf(
+  { url }: Pick<Endpoint, 'url'>,
+  params: Record<string, string> = {},
+): string {
+  // An empty or dot segment would be resolved away, to another route.
+  return url.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent((params[name] ?? '').replace(/^\.{0,2}$/, '-')),
+  )
+}

@@ -1,6 +1,6 @@
 import { isIPv6 } from 'node:net'
 
-import type { Endpoint } from '@core/api'
+import { type Endpoint, pathOf } from '@core/api'
 import { errorSchema } from '@core/schemas/common'
 import type { z } from 'zod'
 
@@ -42,11 +42,8 @@ export function createClient(env: Env): Client {
     throw new CommandError("ADMIN_TOKEN: Must be set to the server's")
   const base = serverUrl(env)
 
-  return async (endpoint, { params = {}, query, body } = {}) => {
-    const path = endpoint.url.replace(/:(\w+)/g, (_, name: string) =>
-      // A dot segment would be resolved away, to another route.
-      encodeURIComponent(params[name]?.replace(/^\.*$/, '-') ?? ''),
-    )
+  return async (endpoint, { params, query, body } = {}) => {
+    const path = pathOf(endpoint, params)
     const response = await fetch(
       `${base}${path}?${new URLSearchParams(query)}`,
       {

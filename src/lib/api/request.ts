@@ -1,4 +1,4 @@
-import type { Endpoint } from '@core/api'
+import { type Endpoint, pathOf } from '@core/api'
 import { errorSchema } from '@core/schemas/common'
 import { SERVER_TIME_HEADER } from '@core/schemas/status'
 import { SECOND } from '@core/time'
@@ -43,9 +43,7 @@ export async function request<E extends Endpoint>(
   const response = await http
     .request({
       method: endpoint.method,
-      url: endpoint.url.replace(/:(\w+)/g, (_, name: string) =>
-        encodeURIComponent(params?.[name] ?? ''),
-      ),
+      url: pathOf(endpoint, params),
       params: query,
       data: body,
       headers: {
