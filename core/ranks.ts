@@ -7,7 +7,7 @@ export interface Contender {
 /** Equal totals share a rank. Within one, most exact picks come first, then the earliest account. */
 export function rankContenders<C extends Contender>(
   contenders: readonly C[],
-): (C & { rank: number })[] {
+): [contender: C, rank: number][] {
   const sorted = [...contenders].sort(
     (a, b) =>
       b.points - a.points ||
@@ -17,7 +17,7 @@ export function rankContenders<C extends Contender>(
   let rank = 0
   return sorted.map((contender, index) => {
     if (contender.points !== sorted[index - 1]?.points) rank = index + 1
-    return { ...contender, rank }
+    return [contender, rank]
   })
 }
 

@@ -10,7 +10,7 @@ test('ties share a rank, ordered by exact picks and then by account', () => {
     { name: 'sharper', points: 20, exactPicks: 2, seniority: 4 },
     { name: 'first', points: 30, exactPicks: 0, seniority: 5 },
   ])
-  expect(ranked.map(({ rank, name }) => `${rank} ${name}`)).toEqual([
+  expect(ranked.map(([{ name }, rank]) => `${rank} ${name}`)).toEqual([
     '1 first',
     '2 sharper',
     '2 older',

@@ -21,7 +21,8 @@ export function winnersBy<T>(
   entries: readonly T[],
   scoreOf: (entry: T) => number | null | undefined,
 ): T[] {
-  const best = Math.max(1, ...entries.map((entry) => scoreOf(entry) ?? 0))
+  let best = 1
+  for (const entry of entries) best = Math.max(best, scoreOf(entry) ?? 0)
   return entries.filter((entry) => scoreOf(entry) === best)
 }
 
@@ -39,20 +40,29 @@ export function buildTable(
   // Before the first round everyone is level, so nobody has a place to move from.
   const canMove = earlier.to > earlier.from
 
-  const rows = rankContenders(
-    cards.map((card) => ({
-      ...card,
-      points: total(card.scores, range),
-      exactPicks: total(card.exacts, range),
+  const contenders = cards.map((card) => ({
+    card,
+    points: total(card.scores, range),
+    exactPicks: total(card.exacts, range),
+    seniority: card.seniority,
+  }))
+  // Field by field, since a spread takes most of the time of a table.
+  return rankContenders(contenders).map(
+    ([{ card, points, exactPicks }, rank]) => ({
+      rank,
+      userId: card.userId,
+      displayName: card.displayName,
+      points,
+      exactPicks,
+      movement: canMove
+        ? rankAmong(earlierTotals, total(card.scores, earlier)) - rank
+        : 0,
       roundWins: wins.get(card.userId) ?? 0,
-      movement: 0,
-    })),
+      seniority: card.seniority,
+      scores: card.scores,
+      exacts: card.exacts,
+    }),
   )
-  if (canMove)
-    for (const row of rows)
-      row.movement =
-        rankAmong(earlierTotals, total(row.scores, earlier)) - row.rank
-  return rows
 }
 
 export function placeOf(

@@ -32,7 +32,14 @@ function friendsPage(
   callerId: string,
   page: number,
 ): Leaderboard {
-  const ranked = rankContenders(friends)
+  const ranked = rankContenders(friends).map(
+    ([{ userId, displayName, points }, rank]) => ({
+      rank,
+      userId,
+      displayName,
+      points,
+    }),
+  )
   const end = page * LEADERBOARD_PAGE_SIZE
   return {
     players: ranked.length,
