@@ -2,6 +2,9 @@ import type { Round } from '@core/schemas/season'
 
 import { flagOf } from './format'
 
+/** While the feed is down, rounds without a result pile up. They must not bury a screen. */
+export const MOST_LOCKED_ON_TOP = 2
+
 export function findRound(
   rounds: readonly Round[],
   id: string | null | undefined,

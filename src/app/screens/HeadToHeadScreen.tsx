@@ -31,8 +31,9 @@ export function HeadToHeadScreen({
   return (
     <GroupPage wide queries={queries}>
       {(data) => {
-        const whatIf = lockedRounds(data.rounds, now).map(
-          ({ id, shortName }) => (
+        const whatIf = lockedRounds(data.rounds, now)
+          .slice(-1)
+          .map(({ id, shortName }) => (
             <Button
               key={id}
               label={`What can I gain in ${shortName}?`}
@@ -45,8 +46,7 @@ export function HeadToHeadScreen({
                 })
               }
             />
-          ),
-        )
+          ))
         return (
           <>
             <Header

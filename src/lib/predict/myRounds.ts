@@ -8,6 +8,7 @@ import {
 import type { Round } from '@core/schemas/season'
 import { perfectPicks, pointsFor } from '@core/scoring'
 
+import { MOST_LOCKED_ON_TOP } from '../rounds'
 import { samePicks } from './entry'
 
 /** A round as one player sees it. */
@@ -76,9 +77,14 @@ interface Agenda {
 
 export function agendaOf(season: readonly MyRound[]): Agenda {
   const [next, ...later] = season.filter(({ phase }) => phase === 'open')
-  const past = season.filter(({ isOver }) => isOver).reverse()
+  const locked = season
+    .filter(({ phase }) => phase === 'locked')
+    .slice(-MOST_LOCKED_ON_TOP)
+  const past = season
+    .filter((mine) => mine.phase !== 'open' && !locked.includes(mine))
+    .reverse()
   return {
-    locked: season.filter(({ phase }) => phase === 'locked'),
+    locked,
     next,
     later,
     latestScored: past.find(({ phase }) => phase === 'scored'),

@@ -11,7 +11,7 @@ import { useMyGroups } from '@/hooks/useGroups'
 import { useServerNow } from '@/hooks/useServerNow'
 import { formatMinutesLeft } from '@/lib/format'
 import { pickedPhrase } from '@/lib/groups/phrases'
-import { roundLabel } from '@/lib/rounds'
+import { MOST_LOCKED_ON_TOP, roundLabel } from '@/lib/rounds'
 
 interface Props {
   group: GroupDetail
@@ -37,7 +37,7 @@ function scoredLinks({
 export function CurrentRounds({ group, rounds }: Props): ReactNode {
   const now = useServerNow()
   const tally = useMyGroups().data?.find(({ id }) => id === group.id)?.nextRound
-  const locked = lockedRounds(rounds, now)
+  const locked = lockedRounds(rounds, now).slice(-MOST_LOCKED_ON_TOP)
   const open = nextOpenRound(rounds, now)
 
   const links: Link[] =

@@ -89,3 +89,10 @@ test('a late result does not hide the next open round', () => {
   expect(ids(past)).toEqual([2, 1, 0])
   expect(latestScored.round.id).toBe(1)
 })
+
+test('after a long outage only the latest locked rounds stay on top', () => {
+  const rounds = [0, 1, 2, 3].map((id) => ({ ...open, id }))
+  const { locked, past } = agendaOf(presentRounds(rounds, [], {}, LOCK))
+  expect(locked.map(({ round }) => round.id)).toEqual([2, 3])
+  expect(past.map(({ round }) => round.id)).toEqual([1, 0])
+})
