@@ -36,7 +36,8 @@ const config: ExpoConfig = {
     })),
   },
   web: { output: 'single', favicon: './src/assets/icon.png' },
-  experiments: { baseUrl: '/app' },
+  // Set by the web build alone.
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   plugins: [
     'expo-background-task',
     'expo-font',

@@ -25,6 +25,7 @@ async function buildWeb(): Promise<void> {
   // The address is for phones: the web app calls the server that serves it.
   await run('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT], {
     EXPO_PUBLIC_SERVER_URL: '',
+    WEB_BASE_PATH: '/app',
   })
 
   const files = await readdir(OUTPUT, { recursive: true })
