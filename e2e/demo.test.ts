@@ -8,6 +8,7 @@ import {
   see,
   seeNo,
   startDemoWorld,
+  text,
 } from './support'
 
 // With SCREENSHOTS set, this also takes the README's pictures.
@@ -57,6 +58,8 @@ test('a newcomer joins the simulated friends and plays a weekend forward', async
   await button(page, 'Play to result').click()
   await see(page, 'Share the recap')
   await screenshot(page, 'round')
+  await text(page, '/app/join/').scrollIntoViewIfNeeded()
+  await screenshot(page, 'recap')
   await back()
   await expect.poll(() => ranksOn(page)).not.toEqual(before)
   await button(page, 'Invite friends').click()
@@ -66,4 +69,12 @@ test('a newcomer joins the simulated friends and plays a weekend forward', async
   await back()
   await button(page, /^Simulated Friends\. \d\w\w of 8/).waitFor()
   await screenshot(page, 'hub')
+
+  await button(page, 'Challenges').click()
+  await button(page, 'Create a group').click()
+  await page.getByLabel('Group name').fill('Sunday Club')
+  await button(page, 'Create group').click()
+  await button(page, 'Manage group').click()
+  await see(page, 'Make a new code')
+  await screenshot(page, 'manage')
 }, 240_000)
