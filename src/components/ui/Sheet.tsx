@@ -44,7 +44,12 @@ export function Sheet({
   const { width } = useWindowDimensions()
   // The modal traps focus, and closes on Escape and Android's back button.
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={styles.fill}>
         <BottomSheet
           accessible={false}
