@@ -55,7 +55,8 @@ export function sendError(
 ): void {
   const { status, code, message } =
     error instanceof ApiError ? error : toApiError(error)
-  if (status >= 500) {
+  // Our own 503 with no cause, as while the first season loads, is no fault.
+  if (status >= 500 && (error.cause || !(error instanceof ApiError))) {
     // The cause's stack alone: a database error also carries the statement's values.
     const { stack } = error.cause instanceof Error ? error.cause : error
     request.log.error({ stack }, message)

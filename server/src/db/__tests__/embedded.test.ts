@@ -8,10 +8,14 @@ import { expect, it, onTestFinished, vi } from 'vitest'
 import { openDatabase } from '../open'
 import { gameState } from '../schema/season'
 
-it('syncs the log to disk before a commit returns, and keeps it over a restart', async () => {
+function tempFolder() {
   const folder = fs.mkdtempSync(join(tmpdir(), 'embedded-'))
   onTestFinished(() => fs.rmSync(folder, { recursive: true }))
-  const dataDir = join(folder, 'not', 'made', 'yet')
+  return folder
+}
+
+it('syncs the log to disk before a commit returns, and keeps it over a restart', async () => {
+  const dataDir = join(tempFolder(), 'not', 'made', 'yet')
   const first = await openDatabase({ dataDir })
 
   const fsync = vi.spyOn(fs, 'fsyncSync')
@@ -31,4 +35,13 @@ it('syncs the log to disk before a commit returns, and keeps it over a restart',
     { version: 41 },
   ])
   await second.close()
+})
+
+it('starts after a kill during its very first start', async () => {
+  const dataDir = tempFolder()
+  fs.mkdirSync(join(dataDir, 'postgres.new'))
+  fs.writeFileSync(join(dataDir, 'postgres.new', 'PG_VERSION'), '19\n')
+  const { db, close } = await openDatabase({ dataDir })
+  expect(await db.select().from(gameState)).toHaveLength(1)
+  await close()
 })
