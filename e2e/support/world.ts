@@ -16,8 +16,8 @@ import { openPage, type PageOptions } from './browser'
 import { defer } from './cleanup'
 
 interface WorldOptions {
-  /** A description or a zip. By default six rounds of 2026, with Australia and China run. */
-  release?: Release | Uint8Array
+  /** A description, a zip, or null for a feed that has never loaded. By default six rounds of 2026, with Australia and China run. */
+  release?: Release | Uint8Array | null
   /** By default two days before Japan locks. */
   now?: string
   /** More settings of `server`. */
@@ -62,7 +62,7 @@ export async function startWorld({
   }
 
   stage.setClock(now)
-  await publish(release)
+  if (release) await publish(release)
   return {
     ...(await serve(stage)),
     publish,
