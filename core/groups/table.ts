@@ -7,7 +7,8 @@ export interface RoundRange {
   to: number
 }
 
-function total(
+/** A scorecard's scores or exact picks, added up over a range. */
+export function total(
   values: readonly (number | null)[],
   { from, to }: RoundRange,
 ): number {

@@ -1,4 +1,4 @@
-import { buildTable, placeOf, type RoundRange } from '@core/groups/table'
+import { buildTable, placeOf, type RoundRange, total } from '@core/groups/table'
 import type { Contender } from '@core/ranks'
 import type {
   Group,
@@ -40,12 +40,14 @@ export function countedRounds(
 
 export function seasonTotal(card: Scorecard): SeasonTotal {
   const { userId, displayName, seniority, scores, exacts } = card
-  const points = sum(scores)
-  return { userId, displayName, seniority, points, exactPicks: sum(exacts) }
-}
-
-function sum(values: (number | null)[]): number {
-  return values.reduce<number>((total, value) => total + (value ?? 0), 0)
+  const season = { from: 0, to: scores.length }
+  return {
+    userId,
+    displayName,
+    seniority,
+    points: total(scores, season),
+    exactPicks: total(exacts, season),
+  }
 }
 
 export async function readGroupSeason(

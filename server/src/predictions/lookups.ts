@@ -1,7 +1,6 @@
 import type { Picks, Slot } from '@core/schemas/predictions'
 import type { RaceResult } from '@core/schemas/season'
 
-import { ApiError } from '../http/errors'
 import {
   type Catalog,
   type CatalogRound,
@@ -20,16 +19,6 @@ export function seasonAsked(
   return season === undefined
     ? catalog.currentSeason(now)
     : seasonOf(catalog, now, season)
-}
-
-export function unknownRound(): ApiError {
-  return new ApiError('not_found', 'No such round')
-}
-
-export function roundAsked(catalog: Catalog, id: string): CatalogRound {
-  const round = catalog.round(id)
-  if (!round) throw unknownRound()
-  return round
 }
 
 export function calendarOf(

@@ -18,8 +18,9 @@ import {
   type Catalogs,
   type DriverKeys,
   phaseOf,
+  roundAsked,
 } from '../season/catalog'
-import { roundAsked, toPicks } from './lookups'
+import { toPicks } from './lookups'
 import { roundPoints } from './points'
 import { createSavePicks } from './save'
 

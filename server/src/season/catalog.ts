@@ -74,6 +74,16 @@ export function seasonOf(
   return asked ?? current
 }
 
+export function unknownRound(): ApiError {
+  return new ApiError('not_found', 'No such round')
+}
+
+export function roundAsked(catalog: Catalog, id: string): CatalogRound {
+  const round = catalog.round(id)
+  if (!round) throw unknownRound()
+  return round
+}
+
 export function buildCatalog(version: number, state: SeasonState): Catalog {
   const drivers = byKey(state.drivers)
   const driversById = indexById(state.drivers)

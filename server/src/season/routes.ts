@@ -1,8 +1,13 @@
 import { api } from '@core/api'
 
 import type { Context } from '../http/context'
-import { ApiError } from '../http/errors'
-import { type CatalogRound, type Catalogs, phaseOf, seasonOf } from './catalog'
+import {
+  type CatalogRound,
+  type Catalogs,
+  phaseOf,
+  roundAsked,
+  seasonOf,
+} from './catalog'
 import { readFeedState } from './feedState'
 import { cachedReply } from './replies'
 import { driversView } from './views/drivers'
@@ -52,8 +57,7 @@ export function seasonRoutes(context: Context, catalogs: Catalogs): void {
 
   route(api.round, async ({ params, reply }) => {
     const { catalog, now } = await load()
-    const round = catalog.round(params.id)
-    if (!round) throw new ApiError('not_found', 'No such round')
+    const round = roundAsked(catalog, params.id)
     const key = { name: `round ${round.id}`, moment: momentsOf([round], now) }
     return cachedReply(reply, catalog, key, () =>
       roundDetailView(catalog, round, now),
