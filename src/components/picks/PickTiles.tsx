@@ -2,15 +2,15 @@ import { type Picks, type Slot, slots } from '@core/schemas/predictions'
 import type { Driver } from '@core/schemas/season'
 import { type Mark, type Score, scorePicks } from '@core/scoring'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { washes, type WashTone } from '@/components/ui/Chip'
+import { type WashTone } from '@/components/ui/Chip'
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
-import { radius, space } from '@/constants/scales'
-import { useTheme } from '@/hooks/useTheme'
 import { findDriver, slotNames } from '@/lib/drivers'
+
+import { DriverTile } from './DriverTile'
 
 export const marks: Record<
   Mark,
@@ -55,17 +55,16 @@ function Tile({
   score?: Score['slots'][Slot]
 }): ReactNode {
   const mark = score && marks[score.mark]
-  const backgroundColor = useTheme()[washes[mark?.tone ?? 'muted']]
   const outcome = mark ? `, ${mark.words}, ${score.points} points` : ''
   return (
-    <View
+    <DriverTile
+      driver={driver}
+      tone={mark?.tone}
       accessible
       role="group"
       aria-label={`${slotNames[slot]} ${driver.lastName}${outcome}`}
-      style={[styles.tile, { backgroundColor }]}
+      style={styles.column}
     >
-      <View style={[styles.stripe, { backgroundColor: driver.colorHex }]} />
-      <Text variant="number">{driver.code}</Text>
       {mark && (
         <Row gap="hair">
           <Icon name={mark.icon} size={13} tone={mark.tone} />
@@ -74,7 +73,7 @@ function Tile({
           </Text>
         </Row>
       )}
-    </View>
+    </DriverTile>
   )
 }
 
@@ -88,7 +87,7 @@ export function SlotHeads(): ReactNode {
           variant="overline"
           tone="muted"
           align="center"
-          style={styles.head}
+          style={styles.column}
         >
           {slotNames[slot]}
         </Text>
@@ -114,14 +113,6 @@ export function MarkLegend(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    paddingBottom: space.xs,
-    borderRadius: radius.sm,
-    overflow: 'hidden',
-  },
-  stripe: { alignSelf: 'stretch', height: space.xs, marginBottom: space.xs },
-  head: { flex: 1 },
+  column: { flex: 1 },
   legend: { justifyContent: 'center' },
 })

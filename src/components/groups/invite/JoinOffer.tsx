@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Layout'
 import { Failure } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { useJoinGroup } from '@/hooks/useGroups'
+import { appLink } from '@/lib/appLink'
 
 interface Props {
   invite: Invite
@@ -55,7 +56,7 @@ export function JoinOffer({ invite, onJoined }: Props): ReactNode {
         <Button
           label="Have the app? Open it"
           look="quiet"
-          onPress={() => openURL(`formulaonewidget://join/${code}`)}
+          onPress={() => openURL(appLink(`join/${code}`))}
         />
       )}
     </>

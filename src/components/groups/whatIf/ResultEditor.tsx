@@ -1,23 +1,16 @@
 import { placeDriver } from '@core/groups/whatIf'
-import {
-  type Picks,
-  podiumSlots,
-  type Slot,
-  slots,
-} from '@core/schemas/predictions'
+import { type Picks, type Slot, slots } from '@core/schemas/predictions'
 import type { Driver } from '@core/schemas/season'
 import { type ReactNode, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { DriverPicker } from '@/components/picks/DriverPicker'
+import { DriverTile } from '@/components/picks/DriverTile'
 import { SlotHeads } from '@/components/picks/PickTiles'
 import { Icon } from '@/components/ui/Icon'
 import { Row, Stack } from '@/components/ui/Layout'
-import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
-import { radius, space } from '@/constants/scales'
-import { useTheme } from '@/hooks/useTheme'
 import { findDriver, slotNames } from '@/lib/drivers'
+import { slotsByDriver } from '@/lib/predict/entry'
 
 interface Props {
   result: Picks
@@ -32,7 +25,6 @@ export function ResultEditor({
   entryIds,
   onChange,
 }: Props): ReactNode {
-  const backgroundColor = useTheme().inset
   const [editing, setEditing] = useState<Slot>()
   return (
     <Stack gap="xs">
@@ -45,13 +37,11 @@ export function ResultEditor({
               key={slot}
               aria-label={`Imagined ${slotNames[slot]}: ${driver.lastName}`}
               onPress={() => setEditing(slot)}
-              style={[styles.slot, { backgroundColor }]}
+              style={{ flex: 1 }}
             >
-              <View
-                style={[styles.stripe, { backgroundColor: driver.colorHex }]}
-              />
-              <Text variant="number">{driver.code}</Text>
-              <Icon name="chevron-down" size={14} />
+              <DriverTile driver={driver}>
+                <Icon name="chevron-down" size={14} />
+              </DriverTile>
             </Touchable>
           )
         })}
@@ -61,9 +51,7 @@ export function ResultEditor({
           title={`Imagine ${slotNames[editing]}`}
           drivers={drivers.filter(({ id }) => entryIds.includes(id))}
           chosenId={result[editing]}
-          notes={Object.fromEntries(
-            podiumSlots.map((slot) => [result[slot], slotNames[slot]]),
-          )}
+          notes={slotsByDriver({ ...result, pole: undefined })}
           onPick={(id) => onChange(placeDriver(result, editing, id))}
           onClose={() => setEditing(undefined)}
         />
@@ -71,14 +59,3 @@ export function ResultEditor({
     </Stack>
   )
 }
-
-const styles = StyleSheet.create({
-  slot: {
-    flex: 1,
-    alignItems: 'center',
-    paddingBottom: space.xs,
-    borderRadius: radius.sm,
-    overflow: 'hidden',
-  },
-  stripe: { alignSelf: 'stretch', height: space.xs, marginBottom: space.sm },
-})

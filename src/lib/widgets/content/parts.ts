@@ -1,6 +1,6 @@
-import type { Content, Line, Words } from '../types'
+import { appLink } from '@/lib/appLink'
 
-const SCHEME = 'formulaonewidget://'
+import type { Content, Line, Words } from '../types'
 
 export const SPACER: Line = { cells: [], stretch: true }
 
@@ -42,7 +42,7 @@ export function compose({
       cells.flatMap((cell) => ('text' in cell ? cell.text : [])).join(' '),
     )
   const spoken = [title, note, ...sentences].filter(Boolean).join('. ')
-  return { title, note, columns, url: SCHEME + path, spoken }
+  return { title, note, columns, url: appLink(path), spoken }
 }
 
 export function message(
